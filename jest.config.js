@@ -1,0 +1,28 @@
+const transform = { '\\.[jt]sx?$': ['babel-jest', { configFile: require.resolve('./packages/mobile/babel.config.js') }] };
+
+const phone = (platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: 'packages/mobile',
+    testMatch: ['**/*.test.ts?(x)'],
+    testPathIgnorePatterns: ['/node_modules/', '/test/db/'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|standard-navigation|@shopify/flash-list|uuid))'],
+});
+
+module.exports = {
+    testTimeout: 90_000,
+    projects: [
+        {
+            displayName: 'node',
+            testMatch: [
+                '<rootDir>/packages/rules/**/*.test.ts',
+                '<rootDir>/packages/mobile/test/db/**/*.test.ts',
+                '<rootDir>/scripts/**/*.test.ts',
+            ],
+            transform,
+        },
+        phone('ios'),
+        phone('android'),
+    ],
+};

@@ -1,0 +1,4 @@
+export * from './clock';
+export * from './match';
+export * from './plays';
+export * from './score';

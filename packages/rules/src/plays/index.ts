@@ -1,0 +1,6 @@
+export { defaultOutcome } from './draft';
+export * from './field';
+export { comparePlays, compareStamps, isBell, stampOf } from './order';
+export { goalOfPenalty, goalToReuse, openPenalty, penaltyBehind } from './penalties';
+export { lastEntered, restorationOf, type RestorePlays } from './remove';
+export * from './types';

@@ -1,0 +1,39 @@
+import type { Side } from '../match/sides';
+import type { Match } from '../match/types';
+import { compareStamps } from './order';
+import type { Play, Stamp } from './types';
+
+/** How recent a goal must be to be taken for the penalty that is being marked as scored. */
+const SAME_GOAL_WITHIN_MS = 20_000;
+
+const movesPlayOn = ({ type }: Play): boolean => type === 'goal' || type === 'foul' || type === 'corner' || type === 'throwIn';
+
+export const goalOfPenalty = (match: Match, foulId: string): Play | undefined =>
+    match.plays.findLast((play) => play.foulId === foulId);
+
+/** The penalty still to be taken, until play moves on to another goal, foul or throw-in. */
+export function openPenalty(match: Match): Play | undefined {
+    const latest = match.plays.findLast(movesPlayOn);
+    return latest?.outcome === 'open' ? latest : undefined;
+}
+
+/** The open penalty that a goal may have been scored from: the team's own, and the last thing before it. */
+export function penaltyBehind(match: Match, goal: Play): Play | undefined {
+    const index = match.plays.findLastIndex((play) => play.id === goal.id);
+    const penalty = openPenalty({ ...match, plays: match.plays.slice(0, Math.max(0, index)) });
+    return goal.foulId === null && penalty?.side === goal.side ? penalty : undefined;
+}
+
+/** A goal already logged that may be this penalty's: the team's, seconds before `moment` or the very next thing after it. */
+export function goalToReuse(match: Match, side: Side, moment: Stamp, foulId?: string): Play | undefined {
+    const others = match.plays.filter((play) => movesPlayOn(play) && play.id !== foulId);
+    const before = others.findLast((play) => compareStamps(play, moment) <= 0);
+    const after = others.find((play) => compareStamps(play, moment) > 0);
+    const isRecent = before?.chukkerNumber === moment.chukkerNumber && moment.clockMs - before.clockMs <= SAME_GOAL_WITHIN_MS;
+    return [after, isRecent ? before : undefined].find(
+        (play) => play?.type === 'goal' && play.side === side && play.foulId === null && play.credit === null
+    );
+}
+
+/** A penalty without its goal. Penalty 1 has no shot to wait for. */
+export const reopened = (foul: Play): Play => ({ ...foul, outcome: foul.penalty === 'p1' ? 'noShot' : 'open', settled: null });

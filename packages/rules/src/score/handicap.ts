@@ -1,0 +1,32 @@
+import { bySide, opponentOf, type BySide } from '../match/sides';
+import { POSITIONS, type Player, type Score } from '../match/types';
+
+type Rated = Pick<Player, 'handicap' | 'position'>;
+
+/** Handicaps are rated over this many chukkers. */
+const RATED_CHUKKERS = 6;
+
+export interface TeamHandicap {
+    /** The sum of the starters' known handicaps; null when none is known. */
+    readonly total: number | null;
+    readonly isComplete: boolean;
+}
+
+export function teamHandicap(players: readonly Rated[]): TeamHandicap {
+    const known = players.flatMap(({ position, handicap }) => (position === null || handicap === null ? [] : [handicap]));
+    return {
+        total: known.length === 0 ? null : known.reduce((sum, handicap) => sum + handicap),
+        isComplete: known.length === POSITIONS.length,
+    };
+}
+
+/** The weaker team's start, any fraction counting as half a goal. Null unless all eight handicaps are known. */
+export function computedStart(lineups: BySide<readonly Rated[]>, chukkerCount: number): Score | null {
+    const handicaps = bySide((side) => teamHandicap(lineups[side]));
+    if (!handicaps.A.isComplete || !handicaps.B.isComplete) return null;
+    return bySide((side) => {
+        const difference = Math.max(0, (handicaps[opponentOf(side)].total ?? 0) - (handicaps[side].total ?? 0));
+        const goals = (difference * chukkerCount) / RATED_CHUKKERS;
+        return Number.isInteger(goals) ? goals : Math.floor(goals) + 0.5;
+    });
+}

@@ -1,0 +1,4 @@
+export * from './handicap';
+export * from './progression';
+export * from './result';
+export * from './score';
