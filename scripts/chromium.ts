@@ -1,0 +1,21 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const USUAL_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+
+/** Launches the machine's own Chromium, with its background traffic turned off. */
+export function chromiumLaunchOptions(): LaunchOptions {
+    const chosen = process.env.CHROMIUM_PATH;
+    const executablePath = (chosen ? [chosen] : USUAL_NAMES).map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+    if (!executablePath) {
+        throw new Error(
+            chosen
+                ? `CHROMIUM_PATH is "${chosen}", which is not a program. Point it at Chromium's executable.`
+                : 'Chromium was not found on PATH. Install it, or set CHROMIUM_PATH to its executable.'
+        );
+    }
+    return {
+        executablePath,
+        args: ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--disable-quic'],
+    };
+}
