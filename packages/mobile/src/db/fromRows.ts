@@ -28,10 +28,10 @@ import { APPEARANCES, LANGUAGES, type AppSettings } from './settings';
 /** One match's rows, with its players and chukkers in order. */
 export interface MatchRows {
     readonly match: RowReader;
-    readonly teams: readonly RowReader[];
-    readonly players: readonly RowReader[];
-    readonly chukkers: readonly RowReader[];
-    readonly events: readonly RowReader[];
+    readonly teams: RowReader[];
+    readonly players: RowReader[];
+    readonly chukkers: RowReader[];
+    readonly events: RowReader[];
 }
 
 const clockFrom = (row: RowReader): ClockSettings => ({

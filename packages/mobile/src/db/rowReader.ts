@@ -32,7 +32,7 @@ export class RowReader {
 
     day(column: string): string {
         const value = this.text(column);
-        return /^\d{4}-\d\d-\d\d$/.test(value) && !Number.isNaN(Date.parse(value)) ? value : this.unreadable(column);
+        return /^\d{4}-\d\d-\d\d$/.test(value) ? value : this.unreadable(column);
     }
 
     color(column: string): string {
