@@ -25,6 +25,9 @@ const PARTIALS = [
 const TWIN_LEVEL = 0.22;
 const ATTACK_SECONDS = 0.002;
 
+/** Holds the strike down, as a compressor would, so that the ring after it can be louder. */
+const compression = (time: number): number => 1 - 0.45 * Math.exp(-time / 0.2);
+
 /** One stroke, at time 0. */
 export function bellStroke(time: number): number {
     if (time < 0) return 0;
@@ -35,5 +38,5 @@ export function bellStroke(time: number): number {
         const pair = sine(hertz, time, phase) + TWIN_LEVEL * sine(hertz + beat, time, phase);
         return sum + level * Math.exp(-time / decay) * pair;
     }, 0);
-    return ramp(time, ATTACK_SECONDS) * ringing;
+    return ramp(time, ATTACK_SECONDS) * compression(time) * ringing;
 }
