@@ -1,6 +1,6 @@
 import { currentChukker } from '../match/lookup';
 import type { Chukker, EndReason, Match } from '../match/types';
-import { NO_DETAILS, pullPlaysBack, withoutPlays, withPlays } from '../plays/order';
+import { hasPlaysIn, NO_DETAILS, pullPlaysBack, withoutPlays, withPlays } from '../plays/order';
 import type { BellType } from '../plays/types';
 import { changeChukker, dropCurrentChukker, paused } from './chukker';
 import { bellTimes, elapsedAt, graceEndMs, lengthMs } from './time';
@@ -82,7 +82,9 @@ export function setElapsed(match: Match, chukker: Chukker, elapsedMs: number, no
 /** Ends the current chukker at a given time, or moves its end. The interval keeps counting from the first ending. */
 export function endChukker(match: Match, chukker: Chukker, atMs: number, reason: EndReason, now: number): Match {
     const stoppedAt = chukker.phase === 'ended' ? (chukker.stoppedAt ?? now) : now;
-    return ringFinalBell(setElapsed(match, chukker, atMs, now), chukker, atMs, reason, stoppedAt);
+    // Stopping there first logs a first bell that the new end lies beyond.
+    const stopped = changeChukker(setElapsed(match, chukker, atMs, now), { phase: 'paused', runStartedAt: null });
+    return ringFinalBell(catchUp(stopped, now), chukker, atMs, reason, stoppedAt);
 }
 
 /** Ends the current chukker where it stands. One after the first that saw no play at all is dropped instead. */
@@ -94,7 +96,7 @@ export function endChukkerEarly(match: Match, chukker: Chukker, now: number): Ma
 }
 
 export const isUnplayed = (match: Match, { phase, number }: Chukker): boolean =>
-    number > 1 && phase === 'notStarted' && match.plays.at(-1)?.chukkerNumber !== number;
+    number > 1 && phase === 'notStarted' && !hasPlaysIn(match, number);
 
 /** Withdraws the final bell, leaving the chukker paused where it ended. */
 export function reopen(match: Match, chukker: Chukker, now: number): Match {

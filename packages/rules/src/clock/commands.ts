@@ -74,14 +74,16 @@ export function moveFinalBell(match: Match, to: Stamp, now: number): Verdict {
     if (!(clockMs >= lengthMs(match) && clockMs <= latestPlayMs(match, chukker))) return refuse('outsideGrace');
     const endReason = clockMs >= bellTimes(match, chukker).finalMs ? 'finalBell' : 'closedAtPlay';
     const moved = logBell(pullPlaysBack(match, to, chukker.elapsedMs), chukker, 'bellFinal', clockMs, now);
-    return accept(changeChukker(moved, { elapsedMs: clockMs, endedAtMs: clockMs, endReason }, chukker.number));
+    const extendedToMs = chukker.extendedToMs && Math.max(chukker.extendedToMs, clockMs);
+    return accept(changeChukker(moved, { elapsedMs: clockMs, endedAtMs: clockMs, endReason, extendedToMs }, chukker.number));
 }
 
 /** Keeps the clock, and the pause or interval, where they were when the device's time jumps by `byMs`. */
 export function shiftDeviceTime(match: Match, byMs: number): Match {
     const chukker = currentChukker(match);
     if (!chukker || chukker.phase === 'notStarted' || match.status === 'finished') return match;
-    const shifted = (at: number | null): number | null => (at === null ? null : at + byMs);
+    // A jump measured against a monotonic clock has fractions, and times are whole milliseconds.
+    const shifted = (at: number | null): number | null => (at === null ? null : at + Math.round(byMs));
     return changeChukker(match, {
         runStartedAt: shifted(chukker.runStartedAt),
         graceStartedAt: shifted(chukker.graceStartedAt),

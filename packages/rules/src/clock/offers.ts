@@ -1,6 +1,6 @@
 import { currentChukker } from '../match/lookup';
 import type { Chukker, Match } from '../match/types';
-import { isBell } from '../plays/order';
+import { hasPlaysIn } from '../plays/order';
 import type { Play } from '../plays/types';
 import { isExtraTimeVoid, isTied } from '../score/score';
 import { bellTimes, graceEndMs, lengthMs } from './time';
@@ -31,11 +31,14 @@ export function closingPlay(match: Match): Play | undefined {
     if (!chukker || chukker.graceStartedAt === null || match.status === 'finished') return undefined;
     if (chukker.phase === 'ended' && chukker.endReason !== 'finalBell') return undefined;
     // A play tapped after the final bell is stamped 1 ms before it, and stopped nothing.
-    const beforeMs = (chukker.endedAtMs ?? Infinity) - 1;
+    const beforeMs = (chukker.endedAtMs ?? bellTimes(match, chukker).finalMs) - 1;
+    // Once 5 more seconds are given, play has gone on past the foul that earned them.
+    const afterMs = (chukker.extendedToMs ?? 0) - PENALTY_TIME_MS;
     return match.plays.findLast(
         ({ type, chukkerNumber, clockMs, manual }) =>
             chukkerNumber === chukker.number &&
             clockMs >= lengthMs(match) &&
+            clockMs > afterMs &&
             clockMs < beforeMs &&
             !manual &&
             (type === 'foul' || type === 'corner' || type === 'goal')
@@ -66,9 +69,7 @@ export function clockOffers(match: Match, chukker: Chukker): ClockOffers {
         addExtraChukker: endsTied,
         finishMatch: isBetween && isDeciding,
         reopenChukker: phase === 'ended' && endReason !== 'goldenGoal' && counts,
-        takeBackStart:
-            (isUnderWay || (phase === 'notStarted' && number > 1)) &&
-            !match.plays.some((play) => play.chukkerNumber === number && !isBell(play)),
+        takeBackStart: (isUnderWay || (phase === 'notStarted' && number > 1)) && !hasPlaysIn(match, number),
         endChukkerEarly: isUnderWay,
         endMatchEarly: match.status !== 'finished',
     };

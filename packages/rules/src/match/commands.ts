@@ -2,7 +2,7 @@ import { catchUp } from '../clock/bells';
 import { addChukker } from '../clock/chukker';
 import { applyClockCommand, moveFinalBell, type ClockCommand } from '../clock/commands';
 import { addPlay, editPlay, settlePenalty, type AddPlay, type EditPlay, type SettlePenalty } from '../plays/enter';
-import { playerConflicts } from '../plays/field';
+import { playerConflicts, withOutgoingPlayers } from '../plays/field';
 import { isBell } from '../plays/order';
 import { deletePlay, restorePlays, undo, type DeletePlay, type RestorePlays } from '../plays/remove';
 import type { Stamp } from '../plays/types';
@@ -87,7 +87,7 @@ export function applyCommands(match: Match, commands: readonly Command[], contex
     for (const command of commands) {
         const verdict = carryOut(after, command, context);
         if (!verdict.ok) return verdict;
-        after = verdict.match;
+        after = withOutgoingPlayers(verdict.match);
     }
     const refusal = brokenRule(before, after);
     if (refusal) return { ok: false, refusal };

@@ -25,12 +25,16 @@ export const setupOf = (source: MatchSetup): MatchSetup => ({
     teams: bySide((side) => ({ name: tidyName(source.teams[side].name), colorHex: source.teams[side].colorHex.toUpperCase() })),
 });
 
+/** A day that does not exist, such as 31 February, either fails to parse or rolls over into another. */
+const isCalendarDay = (date: string): boolean =>
+    /^\d{4}-\d\d-\d\d$/.test(date) && new Date(date).getUTCDate() === Number(date.slice(-2));
+
 function setupProblem(setup: MatchSetup): RefusalCode | null {
     const teams = SIDES.map((side) => setup.teams[side]);
     const names = [setup.venue, setup.tournament, ...setup.officials, ...teams.map((team) => team.name)];
     if (names.some((name) => name.length > LIMITS.nameLength)) return 'nameTooLong';
     const isValid =
-        /^\d{4}-\d\d-\d\d$/.test(setup.date) &&
+        isCalendarDay(setup.date) &&
         teams.every((team) => team.name !== '' && /^#[0-9A-F]{6}$/.test(team.colorHex)) &&
         [...FIXED_ONCE_PLAYING, 'intervalSeconds' as const].every((key) => isInRange(setup[key], RANGES[key]));
     return isValid ? null : 'invalidSetup';

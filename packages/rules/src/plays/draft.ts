@@ -22,7 +22,7 @@ const SHAPES: Record<EnteredType, Shape> = {
     corner: PENALTY_SHAPE,
     throwIn: { required: ['side'], optional: ['playerId'] },
     accident: { required: [], optional: ['side', 'playerId', 'text'] },
-    substitution: { required: ['side', 'position', 'playerId'], optional: ['playerOutId'] },
+    substitution: { required: ['side', 'position', 'playerId'], optional: [] },
     sentOff: { required: ['side', 'playerId'], optional: ['text'] },
     note: { required: ['text'], optional: [] },
 };

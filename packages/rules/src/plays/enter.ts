@@ -3,7 +3,7 @@ import { chukkerNumbered, findPlay, isInProgress } from '../match/lookup';
 import { accept, refuse, type Verdict } from '../match/refusal';
 import type { CommandContext, Match } from '../match/types';
 import { cleanDraft, draftProblem, type CleanDraft } from './draft';
-import { eligiblePlayers, squadAt } from './field';
+import { eligiblePlayers } from './field';
 import { compareStamps, isBell, lastEntryNumber, nextSequence, stampOf, withoutPlays, withPlays } from './order';
 import { goalOfPenalty } from './penalties';
 import type { Outcome, Play, PlayDraft, Stamp } from './types';
@@ -39,20 +39,13 @@ const newPlay = (match: Match, draft: CleanDraft, origin: Pick<Play, 'entry' | '
     createdAt: context.now,
 });
 
-/** Whoever holds the position at that moment is the one who comes off. */
-function withOutgoingPlayer(match: Match, play: Play): Play {
-    if (play.type !== 'substitution' || play.side === null) return play;
-    const outgoing = squadAt(match, play.side, play).onField.find((player) => player.position === play.position);
-    return { ...play, playerOutId: outgoing?.id ?? null };
-}
-
 /** Stores a play, leaving it with exactly one goal if it is a scored penalty and with none otherwise. */
 function storePlay(match: Match, play: Play, { goalId }: UsesGoal, context: CommandContext): Verdict {
-    const stored = withPlays(match, [withOutgoingPlayer(match, play)]);
+    const stored = withPlays(match, [play]);
     if (play.outcome !== 'scored') return accept(withoutPlays(stored, (other) => other.foulId === play.id));
 
     const reused = findPlay(stored, goalId ?? null);
-    if (goalId && (reused?.type !== 'goal' || reused.foulId !== null)) return refuse('noSuchPlay');
+    if (goalId && (reused?.type !== 'goal' || reused.foulId !== null || reused.side !== play.side)) return refuse('noSuchPlay');
     const shot = play.settled ? { ...play.settled, manual: false } : play;
     const goal =
         goalOfPenalty(stored, play.id) ?? reused ?? newPlay(stored, cleanDraft({ type: 'goal', ...stampOf(shot) }), shot, context);

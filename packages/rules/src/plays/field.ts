@@ -1,7 +1,7 @@
 import type { Refusal, RefusalCode } from '../match/refusal';
 import { opponentOf, SIDES, type Side } from '../match/sides';
 import type { Match, Player, Position } from '../match/types';
-import { compareStamps } from './order';
+import { compareStamps, withPlays } from './order';
 import type { Play, Stamp } from './types';
 
 interface Whereabouts {
@@ -25,6 +25,17 @@ function movePlayers(field: Field, { type, side, playerId, position }: Play): vo
     if (!player) return;
     for (const other of field.values()) if (other.side === side && other.place === position) other.place = 'bench';
     player.place = position ?? 'sentOff';
+}
+
+const lacksOutgoingPlayer = (play: Play): boolean => play.type === 'substitution' && play.playerOutId === null;
+
+/** Whoever holds the position is the one who comes off: in a new substitution, or in one whose vacancy has gone. */
+export function withOutgoingPlayers(match: Match): Match {
+    const completed = match.plays.filter(lacksOutgoingPlayer).flatMap((play) => {
+        const outgoing = play.side && squadAt(match, play.side, play).onField.find(({ position }) => position === play.position);
+        return outgoing ? [{ ...play, playerOutId: outgoing.id }] : [];
+    });
+    return withPlays(match, completed);
 }
 
 export interface Squad {

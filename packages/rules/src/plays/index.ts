@@ -1,5 +1,5 @@
 export { defaultOutcome } from './draft';
-export * from './field';
+export { eligiblePlayers, playerConflicts, squadAt, type Squad } from './field';
 export { comparePlays, compareStamps, isBell, stampOf } from './order';
 export { goalOfPenalty, goalToReuse, openPenalty, penaltyBehind } from './penalties';
 export { lastEntered, restorationOf, type RestorePlays } from './remove';

@@ -23,6 +23,10 @@ export const compareStamps = (a: Stamp, b: Stamp): number => a.chukkerNumber - b
 export const comparePlays = (a: Play, b: Play): number =>
     compareStamps(a, b) || Number(a.type === 'bellFinal') - Number(b.type === 'bellFinal') || a.sequence - b.sequence;
 
+/** Whether anything but a bell happened in a chukker. The shot of an earlier chukker's penalty counts. */
+export const hasPlaysIn = (match: Match, number: number): boolean =>
+    match.plays.some((play) => !isBell(play) && (play.chukkerNumber === number || play.settled?.chukkerNumber === number));
+
 /** Adds plays, or replaces those with the same id. */
 export function withPlays(match: Match, plays: readonly Play[]): Match {
     if (plays.length === 0) return match;

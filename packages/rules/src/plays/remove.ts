@@ -1,7 +1,8 @@
+import { dequal } from 'dequal';
 import { chukkerNumbered, findPlay } from '../match/lookup';
 import { accept, refuse, type Verdict } from '../match/refusal';
 import type { Match } from '../match/types';
-import { isBell, lastEntryNumber, nextSequence, withoutPlays, withPlays } from './order';
+import { isBell, lastEntryNumber, withoutPlays, withPlays } from './order';
 import { goalOfPenalty, reopened } from './penalties';
 import type { Play } from './types';
 
@@ -65,18 +66,34 @@ export function restorationOf(before: Match, after: Match): RestorePlays {
     return { plays: onlyIn(before, after), replacing: onlyIn(after, before) };
 }
 
+/** Plays entered in the meantime may have taken the numbers that the restored ones had. These then move up, in order. */
+function renumbering(
+    restored: readonly Play[],
+    others: readonly Play[],
+    numbersOf: (play: Play) => number[]
+): (old: number) => number {
+    const taken = others.flatMap(numbersOf);
+    const firstClash = Math.min(...restored.flatMap(numbersOf).filter((number) => taken.includes(number)));
+    return (old) => (old < firstClash ? old : old - firstClash + Math.max(...taken) + 1);
+}
+
 export function restorePlays(match: Match, { plays, replacing }: RestorePlays): Verdict {
-    if (plays.some((play) => findPlay(match, play.id) !== replacing.find(({ id }) => id === play.id))) return refuse('notNow');
-    if (plays.some((play) => !chukkerNumbered(match, play.chukkerNumber))) return refuse('noSuchChukker');
-    // Plays entered in the meantime may have taken the numbers that these had.
-    const others = match.plays.filter((play) => !replacing.includes(play));
-    const freeEntry = (entry: number): number =>
-        others.some((other) => other.entry === entry || other.settled?.entry === entry) ? entry + lastEntryNumber(match) : entry;
+    const isAsLeft = ({ id }: Play): boolean =>
+        dequal(
+            findPlay(match, id),
+            replacing.find((play) => play.id === id)
+        );
+    if (!plays.every(isAsLeft)) return refuse('notNow');
+    const stamps = plays.flatMap((play) => [play, play.settled ?? play]);
+    if (stamps.some(({ chukkerNumber }) => !chukkerNumbered(match, chukkerNumber))) return refuse('noSuchChukker');
+    const others = match.plays.filter((play) => !plays.some(({ id }) => id === play.id));
+    const freeEntry = renumbering(plays, others, ({ entry, settled }) => [entry, settled?.entry ?? entry]);
+    const freeSequence = renumbering(plays, others, ({ sequence }) => [sequence]);
     const renumbered = plays.map((play) => ({
         ...play,
         entry: freeEntry(play.entry),
         settled: play.settled && { ...play.settled, entry: freeEntry(play.settled.entry) },
-        sequence: play.sequence + (others.some((other) => other.sequence === play.sequence) ? nextSequence(match) : 0),
+        sequence: freeSequence(play.sequence),
     }));
     return accept(withPlays(match, renumbered));
 }
