@@ -2,14 +2,20 @@ import {
     applyCommands,
     bySide,
     catchUp,
+    clockOffers,
     createMatch,
     DEFAULT_CLOCK,
+    formatScore,
+    isBell,
     lastEntered,
     POSITIONS,
+    restorationOf,
+    scoreOf,
     stampAt,
     type Command,
     type Match,
     type MatchSetup,
+    type Play,
     type PlayDraft,
     type Side,
     type Verdict,
@@ -57,6 +63,26 @@ export class MatchDriver {
         return lastEntered(this.match)!;
     }
 
+    get offers() {
+        return clockOffers(this.match, this.chukker);
+    }
+
+    /** Such as "3-2½". */
+    get score() {
+        return formatScore(scoreOf(this.match), '-');
+    }
+
+    /** The current chukker's plays with their seconds, such as "goal 12" and "bell1 60". */
+    get timeline() {
+        return this.match.plays
+            .filter((play) => play.chukkerNumber === this.chukker.number)
+            .map((play) => `${play.type} ${play.clockMs / 1000}`);
+    }
+
+    get enteredPlays() {
+        return this.match.plays.filter((play) => !isBell(play));
+    }
+
     /** Starters are "A1" to "B4"; substitutes "A5", "A6", "B5" and "B6". */
     playerId(label: string) {
         return `${this.name}-${label}`;
@@ -83,6 +109,26 @@ export class MatchDriver {
     do(...commands: Command[]) {
         accepted(this.attempt(...commands));
         return this;
+    }
+
+    /** Why the commands are refused, if they are. */
+    refusalOf(...commands: Command[]) {
+        const verdict = this.attempt(...commands);
+        return verdict.ok ? undefined : verdict.refusal;
+    }
+
+    /** Carries out an Undo or a delete, and returns the command that reverses it. */
+    remove(command: Command): Command {
+        const before = this.match;
+        return { type: 'restorePlays', ...restorationOf(before, this.do(command).match) };
+    }
+
+    addManually(draft: PlayDraft) {
+        return this.do({ type: 'addPlay', draft, manual: true });
+    }
+
+    edit(play: Play, change: Partial<PlayDraft>) {
+        return this.do({ type: 'editPlay', playId: play.id, draft: { ...(play as PlayDraft), ...change } });
     }
 
     /** Starts the clock of the first chukker, of the next one, or of an extra one. */
@@ -113,3 +159,13 @@ export class MatchDriver {
         return this.wait(this.match.chukkerSeconds + this.match.graceSeconds);
     }
 }
+
+/** A match of two one-minute chukkers, not yet begun. */
+export const shortMatch = (setup: Partial<MatchSetup> = {}) => new MatchDriver({ chukkerCount: 2, chukkerSeconds: 60, ...setup });
+
+/** A short PRO match, ten seconds into its first chukker. */
+export const proMatchUnderWay = (setup: Partial<MatchSetup> = {}) =>
+    shortMatch({ mode: 'pro', ...setup })
+        .withLineups()
+        .startChukker()
+        .wait(10);
