@@ -1,0 +1,40 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+    back: 'Volver',
+    cancel: 'Cancelar',
+    close: 'Cerrar',
+    delete: 'Eliminar',
+    dismiss: 'Descartar',
+    done: 'Listo',
+    loading: 'Cargando',
+    more: 'Más opciones',
+    redo: 'Rehacer',
+    retry: 'Reintentar',
+    save: 'Guardar',
+    undo: 'Deshacer',
+    saveFailed: 'No se pudo guardar y nada cambió. Intenta de nuevo.',
+    screens: {
+        matches: 'Partidos',
+        settings: 'Ajustes',
+        details: 'Datos del partido',
+        lineups: 'Formaciones',
+        plays: 'Jugada por jugada',
+        stats: 'Estadísticas',
+        summary: 'Resumen',
+    },
+    toMatches: 'Ir a los partidos',
+    notFound: { title: 'Aquí no hay nada', message: 'Este enlace no lleva a ninguna pantalla de Campana.' },
+    matchMissing: { title: 'No se encontró el partido', message: 'Puede que se haya eliminado de este teléfono.' },
+    matchUnreadable: { title: 'No se pudo leer este partido', message: 'Los demás partidos no están afectados.' },
+    database: {
+        title: 'No se pudieron abrir tus partidos',
+        failed: 'No se borró nada. El motivo indicado fue: %{reason}',
+        newer: 'Los guardó una versión más nueva de Campana y quedaron como estaban. Actualiza la app para abrirlos.',
+    },
+    otherClock: {
+        title: 'Hay otro reloj en marcha',
+        message: 'Solo corre un reloj a la vez, y el de %{match} sigue en marcha.',
+        pause: 'Pausarlo e iniciar este',
+    },
+};

@@ -1,0 +1,14 @@
+import { common } from './common';
+import { live } from './live';
+import { matches } from './matches';
+import { plays } from './plays';
+import { polo } from './polo';
+import { record } from './record';
+import { refusals } from './refusals';
+import { settings } from './settings';
+import { setup } from './setup';
+import { stats } from './stats';
+import { summary } from './summary';
+import type { en } from '../en';
+
+export const es: typeof en = { common, live, matches, plays, polo, record, refusals, settings, setup, stats, summary };

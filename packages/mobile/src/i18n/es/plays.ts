@@ -1,0 +1,3 @@
+import type { plays as english } from '../en/plays';
+
+export const plays: typeof english = {};

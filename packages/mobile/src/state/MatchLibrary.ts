@@ -1,0 +1,56 @@
+import type { Match } from '@campana/rules';
+import type { MatchStore } from '../db/store';
+import { MatchSession } from './MatchSession';
+import { Signal } from './signal';
+
+/** The stored matches. Each open one has a single session, shared by every screen that shows it. */
+export class MatchLibrary {
+    readonly store: MatchStore;
+    readonly sessions = new Signal<readonly MatchSession[]>([]);
+    /** Counts saved changes, so that a list knows when to read again. */
+    readonly revision = new Signal(0);
+
+    constructor(store: MatchStore) {
+        this.store = store;
+    }
+
+    opened(id: string): MatchSession | undefined {
+        return this.sessions.get().find((session) => session.id === id);
+    }
+
+    /** Resolves to null if there is no such match. */
+    async open(id: string): Promise<MatchSession | null> {
+        const match = this.opened(id) ? null : await this.store.load(id);
+        return this.opened(id) ?? (match && this.track(match));
+    }
+
+    /** Picks up a clock that was running when the app last closed. */
+    async openRunning(): Promise<void> {
+        const { matches } = await this.store.list({ isClockRunning: true, plays: 'all', limit: 1 });
+        matches.forEach((match) => this.track(match));
+    }
+
+    async add(match: Match): Promise<void> {
+        await this.store.save(match, null);
+        this.track(match);
+        this.noteChange();
+    }
+
+    async delete(id: string): Promise<void> {
+        await this.opened(id)?.idle();
+        await this.store.delete(id);
+        this.sessions.set(this.sessions.get().filter((session) => session.id !== id));
+        this.noteChange();
+    }
+
+    private track(match: Match): MatchSession {
+        const session = new MatchSession(this.store, match);
+        session.saved.subscribe(() => this.noteChange());
+        this.sessions.set([...this.sessions.get(), session]);
+        return session;
+    }
+
+    private noteChange(): void {
+        this.revision.set(this.revision.get() + 1);
+    }
+}

@@ -1,0 +1,64 @@
+import type { Match, Play } from '@campana/rules';
+import { Mutex } from 'async-mutex';
+import type { MatchStore } from '../db/store';
+import { Signal } from './signal';
+
+/** One open match and its writes, which go to the store one after another. */
+export class MatchSession {
+    readonly id: string;
+    /** What the store holds. Scores and plays are shown from here, so whatever is on screen is safe. */
+    readonly saved: Signal<Match>;
+    /** Every change accepted so far. The clock runs from here, so it never waits for storage. */
+    readonly accepted: Signal<Match>;
+    /** A bell has rung that the store has so far failed to take. */
+    readonly isBehind = new Signal(false);
+    /** The latest bell that fell due while the app could not ring it. */
+    readonly missedBell = new Signal<Play | null>(null);
+
+    private readonly store: MatchStore;
+    private readonly writes = new Mutex();
+    private rollbacks = 0;
+
+    constructor(store: MatchStore, match: Match) {
+        this.store = store;
+        this.id = match.id;
+        this.saved = new Signal(match);
+        this.accepted = new Signal(match);
+    }
+
+    /** Takes a user's change. If it cannot be saved it is taken back, with any change made on top of it. */
+    commit(match: Match): Promise<boolean> {
+        const before = this.accepted.get();
+        return this.write(match, () => {
+            this.rollbacks += 1;
+            this.accepted.set(before);
+        });
+    }
+
+    /** Takes a change that time itself made. It stands even if it cannot be saved, and goes out with the next write. */
+    keepUp(match: Match): void {
+        const isRetryDue = this.isBehind.get() && !this.writes.isLocked();
+        if (match !== this.accepted.get() || isRetryDue) void this.write(match, () => this.isBehind.set(true));
+    }
+
+    idle(): Promise<void> {
+        return this.writes.waitForUnlock();
+    }
+
+    private write(match: Match, onFailure: () => void): Promise<boolean> {
+        const { rollbacks } = this;
+        this.accepted.set(match);
+        return this.writes.runExclusive(async () => {
+            if (rollbacks !== this.rollbacks) return false;
+            try {
+                await this.store.save(match, this.saved.get());
+            } catch {
+                onFailure();
+                return false;
+            }
+            this.saved.set(match);
+            this.isBehind.set(false);
+            return true;
+        });
+    }
+}

@@ -1,0 +1,26 @@
+import { createContext } from 'react';
+import { defaultSettings, type AppSettings } from '../db/settings';
+import { deviceLanguage } from '../i18n/words';
+import type { Services } from '../services/services';
+import { MatchLibrary } from './MatchLibrary';
+import { Signal } from './signal';
+import { Timekeeper } from './Timekeeper';
+import { useProvided } from './useProvided';
+
+/** What lives for as long as the app does, whichever screen is open. */
+export interface Core {
+    readonly library: MatchLibrary;
+    readonly timekeeper: Timekeeper;
+    readonly settings: Signal<AppSettings>;
+}
+
+export async function openCore(services: Services): Promise<Core> {
+    const library = new MatchLibrary(await services.openStore());
+    const [stored] = await Promise.all([library.store.loadSettings(), library.openRunning()]);
+    const settings = new Signal(stored ?? defaultSettings(deviceLanguage()));
+    return { library, settings, timekeeper: new Timekeeper(library, settings, services) };
+}
+
+export const CoreContext = createContext<Core | null>(null);
+
+export const useCore = (): Core => useProvided(CoreContext);

@@ -1,0 +1,58 @@
+import type { Command, Match } from '@campana/rules';
+import { useCallback, useState } from 'react';
+import { describeRefusal } from '../i18n/describeRefusal';
+import { matchTitle } from '../i18n/matchWords';
+import { useCore } from './core';
+import { useDialogs } from './dialogs';
+import type { MatchSession } from './MatchSession';
+import { useWords } from './settings';
+
+export interface CommandFailure {
+    readonly message: string;
+    /** Set when only the write failed, so the same commands are worth running again. */
+    readonly retry: readonly Command[] | null;
+}
+
+export interface Commands {
+    /** Applies the commands, all or none. Resolves to the saved match, or to null with `failure` set. */
+    readonly run: (...commands: Command[]) => Promise<Match | null>;
+    readonly failure: CommandFailure | null;
+    readonly clearFailure: () => void;
+}
+
+/** The way from a tap to the store. Whoever calls it shows `failure` inline. */
+export function useCommands(session: MatchSession): Commands {
+    const { timekeeper } = useCore();
+    const { confirm } = useDialogs();
+    const words = useWords();
+    const [failure, setFailure] = useState<CommandFailure | null>(null);
+
+    const run = useCallback(
+        async (...commands: Command[]): Promise<Match | null> => {
+            const { t } = words;
+            let result = await timekeeper.run(session, commands);
+            if ('rival' in result) {
+                const { rival } = result;
+                const message = t('common.otherClock.message', { match: matchTitle(rival.saved.get(), words) });
+                if (!(await confirm({ title: t('common.otherClock.title'), message, label: t('common.otherClock.pause') })))
+                    return null;
+                await timekeeper.run(rival, [{ type: 'pause' }]);
+                result = await timekeeper.run(session, commands);
+            }
+            if (result.ok) {
+                // An unsaved goal stays on show until it is tried again, whatever else is saved meanwhile.
+                setFailure((shown) => (shown?.retry && shown.retry[0]?.type !== commands[0]?.type ? shown : null));
+                return result.match;
+            }
+            setFailure(
+                'refusal' in result
+                    ? { message: describeRefusal(session.accepted.get(), result.refusal, words), retry: null }
+                    : { message: t('common.saveFailed'), retry: commands }
+            );
+            return null;
+        },
+        [timekeeper, session, confirm, words]
+    );
+
+    return { run, failure, clearFailure: useCallback(() => setFailure(null), []) };
+}
