@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { useAppTheme } from '../../styles/theme';
+import { typography, type TextVariant } from '../../styles/typography';
+
+export interface AppTextProps extends TextProps {
+    variant?: TextVariant;
+    tone?: 'text' | 'muted' | 'gold' | 'success' | 'error';
+    /** For text on a team's colour or a filled shape; otherwise use `tone`. */
+    color?: string;
+    /** A size worked out from the room there is, which the device's text size then leaves alone. */
+    fittedSize?: number;
+    centered?: boolean;
+}
+
+/** Barlow's own line height. Less than this cuts the tops off figures on iOS. */
+export const LINE_HEIGHT = 1.2;
+
+export function AppText({ variant = 'body', tone = 'text', color, fittedSize, centered, style, ...rest }: AppTextProps): ReactNode {
+    const { colors, maxTextScale } = useAppTheme();
+    return (
+        <Text
+            allowFontScaling={fittedSize === undefined && maxTextScale > 1}
+            maxFontSizeMultiplier={maxTextScale}
+            style={[
+                typography[variant],
+                { color: color ?? colors[tone] },
+                fittedSize !== undefined && { fontSize: fittedSize, lineHeight: Math.round(fittedSize * LINE_HEIGHT) },
+                centered && { textAlign: 'center' },
+                style,
+            ]}
+            {...rest}
+        />
+    );
+}

@@ -1,0 +1,49 @@
+import { formatClock } from '@campana/rules';
+import { useCore } from '../../state/core';
+import { useChangeSettings, useSettings, useWords } from '../../state/settings';
+import { useSignal } from '../../state/signal';
+import type { LiveProps } from './liveProps';
+import type { NoticeProps } from './Notice';
+
+/** The most pressing thing that Live has to tell, if there is one. */
+export function useNotice({ session, clock, controls }: LiveProps): NoticeProps | null {
+    const { t } = useWords();
+    const { timekeeper } = useCore();
+    const { sound } = useSettings();
+    const changeSettings = useChangeSettings();
+    const isBehind = useSignal(session.isBehind);
+    const missedBell = useSignal(session.missedBell);
+    const { failure, undoneName } = controls;
+
+    if (failure) {
+        const { message, retry } = failure;
+        const action = retry ? { label: t('common.retry'), onPress: () => controls.run(...retry) } : undefined;
+        return { message, isError: true, action, onDismiss: controls.clearFailure };
+    }
+    if (isBehind)
+        return {
+            message: t('live.bellUnsaved'),
+            isError: true,
+            action: { label: t('common.retry'), onPress: () => timekeeper.tick() },
+        };
+    if (undoneName !== null) {
+        const action = { label: t('common.redo'), icon: 'redo', onPress: controls.redo } as const;
+        return { message: t('live.undone', { play: undoneName }), action, onDismiss: controls.forgetUndone };
+    }
+    if (missedBell) {
+        const message = t(`live.missed.${missedBell.type === 'bell1' ? 'bell1' : 'bellFinal'}`, {
+            time: formatClock(missedBell.clockMs),
+        });
+        return { message, onDismiss: () => session.missedBell.set(null) };
+    }
+    if (clock.chukker.phase !== 'notStarted') return null;
+    return sound
+        ? {
+              message: t('live.sound.warning'),
+              action: { label: t('live.sound.test'), icon: 'bell-ring', onPress: () => timekeeper.ring('firstBell') },
+          }
+        : {
+              message: t('live.sound.isOff'),
+              action: { label: t('live.sound.turnOn'), onPress: () => changeSettings({ sound: true }) },
+          };
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Question } from '../../state/dialogs';
+import { useWords } from '../../state/settings';
+import { radius, space, useAppTheme } from '../../styles/theme';
+import { AppText, Button, Overlay } from '../common';
+
+export interface QuestionDialogProps {
+    question: Question<unknown>;
+    /** Called with the answer's place in the list, or null when cancelled. */
+    onAnswer: (index: number | null) => void;
+}
+
+export function QuestionDialog({ question, onAnswer }: QuestionDialogProps): ReactNode {
+    const { t } = useWords();
+    const { colors } = useAppTheme();
+    const cancel = (): void => onAnswer(null);
+    return (
+        <Overlay onDismiss={cancel}>
+            <View style={styles.layer}>
+                <View
+                    role="alertdialog"
+                    aria-label={question.title}
+                    onAccessibilityEscape={cancel}
+                    style={[styles.dialog, { backgroundColor: colors.surface }]}
+                >
+                    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+                        <AppText role="heading" aria-level={2} variant="title">
+                            {question.title}
+                        </AppText>
+                        {question.message !== undefined && <AppText tone="muted">{question.message}</AppText>}
+                        <View style={styles.answers}>
+                            {question.answers.map(({ label, isDestructive }, index) => (
+                                <Button
+                                    key={label}
+                                    label={label}
+                                    kind={isDestructive ? 'danger' : index === 0 ? 'primary' : 'tonal'}
+                                    onPress={() => onAnswer(index)}
+                                />
+                            ))}
+                            <Button label={t('common.cancel')} kind="outlined" onPress={cancel} />
+                        </View>
+                    </ScrollView>
+                </View>
+            </View>
+        </Overlay>
+    );
+}
+
+const styles = StyleSheet.create({
+    layer: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl, pointerEvents: 'box-none' },
+    dialog: { flexShrink: 1, width: '100%', maxWidth: 380, borderRadius: radius.xl },
+    content: { gap: space.sm, padding: space.xl },
+    answers: { gap: space.sm, marginTop: space.md },
+});

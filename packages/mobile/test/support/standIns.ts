@@ -1,0 +1,47 @@
+import type { Tone } from '@campana/rules';
+import type { Clock } from '../../src/services/clock';
+import type { KeepAwake } from '../../src/services/keepAwake';
+import type { Sound } from '../../src/services/sound';
+
+/** Follows Jest's fake timers, and can also be set as a device's time can, or put to sleep. */
+export class SettableClock implements Clock {
+    private aheadMs = 0;
+
+    now = () => Date.now() + this.aheadMs;
+    uptime = () => Date.now();
+
+    /** Moves the device's time but not its uptime: a change of the time, or a sleep. */
+    jump(seconds: number) {
+        this.aheadMs += seconds * 1000;
+    }
+}
+
+export class RecordingSound implements Sound {
+    readonly played: { tone: Tone; at: number }[] = [];
+    isPrepared = false;
+
+    get tones() {
+        return this.played.map(({ tone }) => tone);
+    }
+
+    prepare() {
+        this.isPrepared = true;
+    }
+
+    play(tone: Tone) {
+        this.played.push({ tone, at: Date.now() });
+    }
+
+    release() {
+        this.isPrepared = false;
+    }
+}
+
+export class CountingKeepAwake implements KeepAwake {
+    holds = 0;
+
+    hold() {
+        this.holds += 1;
+        return () => void (this.holds -= 1);
+    }
+}
