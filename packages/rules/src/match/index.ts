@@ -6,4 +6,5 @@ export * from './names';
 export type { Refusal, RefusalCode, Verdict } from './refusal';
 export { createMatch, setupOf } from './setup';
 export * from './sides';
+export * from './typedNumber';
 export * from './types';
