@@ -3,6 +3,7 @@ export { Button, type ButtonProps } from './Button';
 export { Card } from './Card';
 export { ChoiceGrid, type Choice } from './ChoiceGrid';
 export { Columns } from './Columns';
+export { FLOATING_BUTTON_ROOM, FloatingButton } from './FloatingButton';
 export { Header } from './Header';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
