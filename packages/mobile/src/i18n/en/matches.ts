@@ -1,1 +1,26 @@
-export const matches = {};
+export const matches = {
+    newMatch: 'New match',
+    empty: { title: 'No matches yet', message: 'Set one up, and Campana keeps the clock, the bells and the score.' },
+    loadFailed: { title: 'Could not read your matches', message: 'Nothing has been deleted. Try again.' },
+    section: { upcoming: 'Upcoming', today: 'Today', earlier: 'Earlier' },
+    status: {
+        setup: 'Setting up',
+        notStarted: 'Ready',
+        running: 'Live',
+        paused: 'Paused',
+        interval: 'Interval · after C%{number}',
+        fullTime: 'Full time',
+        win: 'Finished',
+        goldenGoal: 'Finished · golden goal',
+        draw: 'Finished · draw',
+        abandoned: 'Abandoned',
+    },
+    options: 'Options for %{match}',
+    delete: {
+        action: 'Delete match',
+        title: 'Delete this match?',
+        message: '%{match} will be deleted, with its line-ups and plays. This cannot be undone.',
+        unreadable: 'Whatever is left of it will be deleted. This cannot be undone.',
+        failed: 'Could not delete the match, so it is still here. Try again.',
+    },
+};

@@ -1,3 +1,28 @@
 import type { matches as english } from '../en/matches';
 
-export const matches: typeof english = {};
+export const matches: typeof english = {
+    newMatch: 'Nuevo partido',
+    empty: { title: 'Aún no hay partidos', message: 'Prepara uno, y Campana lleva el reloj, las campanas y el marcador.' },
+    loadFailed: { title: 'No se pudieron leer tus partidos', message: 'No se borró nada. Intenta de nuevo.' },
+    section: { upcoming: 'Próximos', today: 'Hoy', earlier: 'Anteriores' },
+    status: {
+        setup: 'En preparación',
+        notStarted: 'Listo',
+        running: 'En vivo',
+        paused: 'En pausa',
+        interval: 'Descanso · tras C%{number}',
+        fullTime: 'Tiempo cumplido',
+        win: 'Terminado',
+        goldenGoal: 'Terminado · gol de oro',
+        draw: 'Terminado · empate',
+        abandoned: 'Suspendido',
+    },
+    options: 'Opciones de %{match}',
+    delete: {
+        action: 'Eliminar partido',
+        title: '¿Eliminar este partido?',
+        message: 'Se eliminará %{match}, con sus formaciones y jugadas. No se puede deshacer.',
+        unreadable: 'Se eliminará lo que queda de él. No se puede deshacer.',
+        failed: 'No se pudo eliminar el partido y sigue aquí. Intenta de nuevo.',
+    },
+};
