@@ -1,4 +1,5 @@
 import { common } from './common';
+import { lineups } from './lineups';
 import { live } from './live';
 import { matches } from './matches';
 import { plays } from './plays';
@@ -11,4 +12,4 @@ import { stats } from './stats';
 import { summary } from './summary';
 import type { en } from '../en';
 
-export const es: typeof en = { common, live, matches, plays, polo, record, refusals, settings, setup, stats, summary };
+export const es: typeof en = { common, lineups, live, matches, plays, polo, record, refusals, settings, setup, stats, summary };

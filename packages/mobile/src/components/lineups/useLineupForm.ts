@@ -1,0 +1,27 @@
+import { SIDES, type Match } from '@campana/rules';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { lineupResolver, nameProblem } from './lineupProblems';
+import { valuesOf, type LineupForm, type LineupValues } from './lineupValues';
+
+export function useLineupForm(match: Match, onChange: (values: LineupValues) => void): LineupForm {
+    const [defaultValues] = useState(() => valuesOf(match));
+    const form = useForm<LineupValues>({ defaultValues, mode: 'onChange', resolver: lineupResolver(match.mode) });
+
+    // A name's error can come or go with another field. Checking only those that did leaves the other rows undrawn.
+    const handleChange = useEffectEvent((values: LineupValues) => {
+        for (const side of SIDES) {
+            values[side].forEach((row, index, team) => {
+                const path = `${side}.${index}.name` as const;
+                const shown = form.getFieldState(path).error?.type;
+                const problem = nameProblem(row, team, match.mode);
+                const isYetToBeTyped = problem === 'nameMissing' && shown === undefined;
+                if (problem !== shown && !isYetToBeTyped) void form.trigger(path);
+            });
+        }
+        onChange(values);
+    });
+    useEffect(() => form.subscribe({ formState: { values: true }, callback: ({ values }) => handleChange(values) }), [form]);
+
+    return form;
+}

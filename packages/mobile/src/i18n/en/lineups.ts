@@ -1,0 +1,26 @@
+export const lineups = {
+    hint: {
+        referee: 'Line-ups are optional in Referee Mode. You can leave them blank and add names at any time.',
+        pro: 'PRO Mode needs a name at each position. Handicaps and substitutes are optional.',
+    },
+    start: 'Start match',
+    name: 'Name',
+    nameOf: 'Name, %{place}',
+    handicap: 'Handicap',
+    handicapShort: 'Hcp',
+    handicapOf: 'Handicap, %{place}',
+    chooseHandicap: 'Choose handicap, %{place}',
+    unknown: 'Unknown',
+    total: 'Team handicap',
+    partialTotal: 'Handicap so far',
+    substitutes: 'Substitutes',
+    substitute: 'Substitute %{number}',
+    addSubstitute: 'Add substitute',
+    remove: 'Remove %{place}',
+    problem: {
+        nameMissing: '%{place} needs a name in PRO Mode.',
+        handicapWithoutName: 'Add a name to keep this handicap, or clear it.',
+        nameRepeated: 'This team already has that name. Tell them apart, for example with “(h)” after the son’s.',
+    },
+    leave: { title: 'Leave without saving?', message: 'Some changes to the line-ups have not been saved.', discard: 'Discard' },
+};
