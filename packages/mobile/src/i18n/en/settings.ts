@@ -1,1 +1,9 @@
-export const settings = {};
+export const settings = {
+    language: 'Language',
+    screen: 'Screen',
+    appearance: { label: 'Appearance', light: 'Light', dark: 'Dark', system: 'System' },
+    keepAwake: { label: 'Keep screen awake', detail: 'During a match, so that the bells can ring.' },
+    bells: 'Bells and beeps',
+    sound: { label: 'Sound', detail: 'Each bell also flashes on screen.' },
+    defaults: { title: 'New matches', detail: 'A new match starts with these. Those already created keep their own.' },
+};

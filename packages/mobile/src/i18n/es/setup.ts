@@ -1,3 +1,64 @@
 import type { setup as english } from '../en/setup';
 
-export const setup: typeof english = {};
+export const setup: typeof english = {
+    title: 'Nuevo partido',
+    mode: {
+        label: 'Modo',
+        referee: 'Solo el reloj, los goles y las campanas.',
+        pro: 'Todas las jugadas, con estadísticas.',
+        missing: '%{team} no tiene nombre en %{positions}.',
+        complete: 'Completar las formaciones',
+    },
+    teams: {
+        title: 'Equipos',
+        name: 'Equipo %{side}',
+        sameName: 'Los dos equipos necesitan nombres distintos.',
+    },
+    color: {
+        title: 'Color del equipo %{side}',
+        own: 'Otro color (hex)',
+        use: 'Usar',
+        invalid: 'Un color hex tiene 3 o 6 caracteres de 0–9 y A–F, como %{example}.',
+    },
+    shirts: {
+        red: 'Rojo',
+        maroon: 'Granate',
+        pink: 'Rosa',
+        orange: 'Naranja',
+        yellow: 'Amarillo',
+        lime: 'Lima',
+        green: 'Verde',
+        teal: 'Turquesa',
+        sky: 'Celeste',
+        blue: 'Azul',
+        navy: 'Marino',
+        purple: 'Violeta',
+        brown: 'Marrón',
+        grey: 'Gris',
+        white: 'Blanco',
+        black: 'Negro',
+    },
+    clock: {
+        title: 'Reloj',
+        fixed: 'El juego ya empezó: los chukkers, su duración y el tiempo adicional quedan fijos.',
+    },
+    numbers: {
+        chukkerCount: 'Chukkers',
+        chukkerSeconds: 'Duración del chukker',
+        graceSeconds: 'Tiempo adicional',
+        intervalSeconds: 'Descanso',
+        beepSeconds: 'Cuenta regresiva',
+    },
+    units: { minutes: 'minutos', seconds: 'segundos' },
+    outOfRange: {
+        count: 'Escribe un número entero de %{min} a %{max}.',
+        minutes: 'Escribe de %{min} a %{max} minutos, enteros o medios, como 7 o 7,5.',
+        seconds: 'Escribe de %{min} a %{max} segundos enteros.',
+    },
+    decrease: 'Reducir: %{label}',
+    increase: 'Aumentar: %{label}',
+    details: { title: 'Datos', tournament: 'Torneo', venue: 'Sede', date: 'Fecha' },
+    officials: 'Autoridades',
+    tooLong: 'Como máximo %{limit} caracteres. Aquí hay %{length}.',
+    unsaved: { title: '¿Descartar los cambios?', message: 'Lo que escribiste aquí no se ha guardado.', discard: 'Descartar' },
+};

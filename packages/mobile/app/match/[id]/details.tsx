@@ -1,0 +1,1 @@
+export { MatchDetailsScreen as default } from '../../../src/screens/MatchDetailsScreen';

@@ -1,0 +1,92 @@
+import type { Match, MatchSetup } from '@campana/rules';
+import { useNavigation, type Href } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { Controller, FormProvider, useForm } from 'react-hook-form';
+import { useDialogs } from '../../state/dialogs';
+import { useWords } from '../../state/settings';
+import { Button, Columns, InlineError, Screen, type ButtonProps } from '../common';
+import { ClockCard } from './ClockCard';
+import { ModePicker } from './ModePicker';
+import { OccasionCards } from './OccasionCards';
+import { fromValues, toValues, type SetupValues } from './setupValues';
+import { TeamsCard } from './TeamsCard';
+
+interface SetupFormProps {
+    title: string;
+    parent: Href;
+    initial: MatchSetup;
+    isClockFixed?: boolean;
+    /** Shown under the mode while PRO is chosen. */
+    proNotice?: ReactNode;
+    action: Pick<ButtonProps, 'label' | 'icon' | 'trailingIcon'>;
+    error: string | undefined;
+    /** Resolves to the saved match, or to null with `error` set. */
+    save: (setup: MatchSetup) => Promise<Match | null>;
+    onSaved: (match: Match) => void;
+}
+
+/** The screen behind both New match and Match details. */
+export function SetupForm(props: SetupFormProps): ReactNode {
+    const { title, parent, initial, isClockFixed = false, proNotice, action, error, save, onSaved } = props;
+    const words = useWords();
+    const { t } = words;
+    const { confirm } = useDialogs();
+    const navigation = useNavigation();
+    const form = useForm<SetupValues>({ defaultValues: toValues(initial), mode: 'onChange' });
+    const { isDirty, isSubmitting } = form.formState;
+    const [saved, setSaved] = useState<Match | null>(null);
+    // A second tap can land before the button has been drawn as busy.
+    const isTaken = useRef(false);
+
+    usePreventRemove(isDirty && !saved, async ({ data }) => {
+        const question = { title: t('setup.unsaved.title'), message: t('setup.unsaved.message') };
+        if (await confirm({ ...question, label: t('setup.unsaved.discard'), isDestructive: true }))
+            navigation.dispatch(data.action);
+    });
+
+    // Leaves after the render that lifts the question above.
+    const leave = useEffectEvent(onSaved);
+    useEffect(() => {
+        if (saved) leave(saved);
+    }, [saved]);
+
+    const submit = (): Promise<void> =>
+        form.handleSubmit(async (values) => {
+            if (isTaken.current) return;
+            isTaken.current = true;
+            const match = await save(fromValues(values, words));
+            isTaken.current = match !== null;
+            setSaved(match);
+        })();
+
+    const footer = (
+        <>
+            <InlineError message={error} />
+            <Button kind="accent" size="large" busy={isSubmitting} onPress={submit} {...action} />
+        </>
+    );
+    const essentials = (
+        <>
+            <Controller
+                control={form.control}
+                name="mode"
+                render={({ field: { value, onChange } }) => (
+                    <>
+                        <ModePicker testID="mode" value={value} onChange={onChange} />
+                        {value === 'pro' && proNotice}
+                    </>
+                )}
+            />
+            <TeamsCard next={isClockFixed ? 'intervalSeconds' : 'chukkerCount'} />
+            <ClockCard isFixed={isClockFixed} />
+        </>
+    );
+    return (
+        <Screen title={title} parent={parent} footer={footer} wide>
+            <FormProvider {...form}>
+                <Columns first={essentials} second={<OccasionCards />} />
+            </FormProvider>
+        </Screen>
+    );
+}
