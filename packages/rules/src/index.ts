@@ -1,4 +1,5 @@
 export * from './clock';
 export * from './match';
 export * from './plays';
+export * from './record';
 export * from './score';

@@ -4,6 +4,7 @@ import { useProvided } from '../state/useProvided';
 import type { Clock } from './clock';
 import type { DatePickerProps } from './datePicker';
 import type { KeepAwake } from './keepAwake';
+import type { Sharing } from './sharing';
 import type { Sound } from './sound';
 
 /** All that the app needs from a device. An entry point hands it in. */
@@ -12,6 +13,7 @@ export interface Services {
     readonly clock: Clock;
     readonly sound: Sound;
     readonly keepAwake: KeepAwake;
+    readonly sharing: Sharing;
     /** Asks for a day for as long as it is mounted. */
     readonly DatePicker: ComponentType<DatePickerProps>;
 }

@@ -4,7 +4,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import path from 'node:path';
 import { ServicesContext, type Services } from '../../src/services/services';
 import { MemoryStore } from './memoryStore';
-import { CountingKeepAwake, RecordingSound, SettableClock } from './standIns';
+import { CountingKeepAwake, RecordingSharing, RecordingSound, SettableClock } from './standIns';
 
 /** Lets time pass on the fake timers, and whatever is waiting finish. */
 export const wait = (seconds = 0) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
@@ -28,7 +28,12 @@ interface Options {
 export async function renderApp(url = '/', { matches = [], store = new MemoryStore(), services }: Options = {}) {
     jest.useFakeTimers({ now: THROW_IN_AT });
     for (const match of matches) await store.save(match, null);
-    const standIns = { clock: new SettableClock(), sound: new RecordingSound(), keepAwake: new CountingKeepAwake() };
+    const standIns = {
+        clock: new SettableClock(),
+        sound: new RecordingSound(),
+        keepAwake: new CountingKeepAwake(),
+        sharing: new RecordingSharing(),
+    };
     const value: Services = { ...standIns, openStore: async () => store, DatePicker: () => null, ...services };
     renderRouter(path.join(__dirname, '../../app'), {
         initialUrl: url,

@@ -1,6 +1,7 @@
 import type { Tone } from '@campana/rules';
 import type { Clock } from '../../src/services/clock';
 import type { KeepAwake } from '../../src/services/keepAwake';
+import type { SharedFile, Sharing } from '../../src/services/sharing';
 import type { Sound } from '../../src/services/sound';
 
 /** Follows Jest's fake timers, and can also be set as a device's time can, or put to sleep. */
@@ -44,4 +45,20 @@ export class CountingKeepAwake implements KeepAwake {
         this.holds += 1;
         return () => void (this.holds -= 1);
     }
+}
+
+export class RecordingSharing implements Sharing {
+    /** The file of each share sheet that was opened. */
+    readonly shared: SharedFile[] = [];
+    /** The HTML of each PDF that was made. */
+    readonly printed: string[] = [];
+
+    makePicture: Sharing['makePicture'] = async (_view, name) => ({ kind: 'png', name, uri: `file:///cache/${name}.png` });
+
+    makePdf: Sharing['makePdf'] = async (html, _paper, name) => {
+        this.printed.push(html);
+        return { kind: 'pdf', name, uri: `file:///cache/${name}.pdf` };
+    };
+
+    share: Sharing['share'] = async (file) => void this.shared.push(file);
 }

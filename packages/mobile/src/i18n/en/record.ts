@@ -1,1 +1,24 @@
-export const record = {};
+export const record = {
+    title: 'Official match record',
+    length: { one: '1 chukker of %{length} min', other: '%{count} chukkers of %{length} min' },
+    result: {
+        win: 'Won by %{team}',
+        goldenGoal: 'Won by %{team} with a golden goal',
+        draw: 'Draw',
+        abandoned: 'Abandoned in chukker %{number}',
+        unfinished: 'Still in play',
+    },
+    progression: 'Chukker by chukker',
+    handicap: 'Hcp',
+    goals: 'Goals',
+    otherGoals: 'Other goals',
+    start: 'Handicap start',
+    team: 'Team',
+    playerOfMatch: 'Player of the Match',
+    goalCount: { one: '1 goal', other: '%{count} goals' },
+    notCounted: 'Does not count',
+    officials: 'Officials',
+    signatures: 'Signatures',
+    observations: 'Observations',
+    shortened: 'Shortened to fit one picture. The PDF has the rest.',
+};

@@ -1,3 +1,22 @@
 import type { summary as english } from '../en/summary';
 
-export const summary: typeof english = {};
+export const summary: typeof english = {
+    undoGoldenGoal: 'Deshacer el gol de oro',
+    player: {
+        choose: 'Elige un jugador',
+        optional: 'Opcional',
+        addPlayers: 'Agrega los jugadores',
+        noPlayers: 'Las formaciones están vacías',
+        nobody: 'No elegir a nadie',
+    },
+    observationsHint: 'La cancha, el clima, incidentes: lo que deba constar en la planilla.',
+    reopen: {
+        label: 'Reabrir el partido',
+        title: '¿Reabrir este partido?',
+        message: 'El chukker %{number} vuelve en pausa. Se conservan todas las jugadas.',
+        confirm: 'Reabrir',
+    },
+    shareImage: 'Compartir imagen',
+    sharePdf: 'Compartir PDF',
+    shareFailed: 'No se pudo crear la planilla, inténtalo de nuevo',
+};

@@ -1,0 +1,29 @@
+import type { SharedFile, Sharing } from '@campana/mobile/src/services/sharing';
+import { createRoot } from 'react-dom/client';
+import { captureRef } from 'react-native-view-shot';
+import { BrowserShareSheet } from './BrowserShareSheet';
+
+/** A browser makes a PDF only through its print dialog, so here a PDF is the page to print. */
+const pages = new WeakMap<SharedFile, string>();
+
+export const browserSharing: Sharing = {
+    makePicture: async (view, name) => ({ kind: 'png', name, uri: await captureRef(view, { format: 'png', result: 'data-uri' }) }),
+
+    async makePdf(html, _paper, name) {
+        const file: SharedFile = { kind: 'pdf', name, uri: 'about:srcdoc' };
+        pages.set(file, html);
+        return file;
+    },
+
+    share: (file, words) =>
+        new Promise((resolve) => {
+            const host = document.body.appendChild(document.createElement('div'));
+            const root = createRoot(host);
+            const close = (): void => {
+                root.unmount();
+                host.remove();
+                resolve();
+            };
+            root.render(<BrowserShareSheet file={file} html={pages.get(file)} words={words} onClose={close} />);
+        }),
+};

@@ -1,0 +1,106 @@
+import { SIDES } from '@campana/rules';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PICTURE_MARGIN, PICTURE_WIDTH } from '../../record/pictureSize';
+import type { RecordContent } from '../../record/recordContent';
+import { useWords } from '../../state/settings';
+import { lightTheme, radius, space } from '../../styles/theme';
+import { AppText, Icon } from '../common';
+import { ProgressionTable } from '../score/ProgressionTable';
+import { PictureChukker } from './PictureChukker';
+import { PictureLineup } from './PictureLineup';
+import { PicturePage } from './PicturePage';
+import { PictureSection } from './PictureSection';
+import { ResultBoard } from './ResultBoard';
+
+interface RecordPictureProps {
+    content: RecordContent;
+    isShortened: boolean;
+}
+
+export function RecordPicture({ content, isShortened }: RecordPictureProps): ReactNode {
+    const { t } = useWords();
+    const { match, headline, date, conditions, result, lineups, award, officials, chukkers, observations } = content;
+    return (
+        <PicturePage
+            overline={t('record.title')}
+            date={date}
+            headline={headline}
+            caption={conditions}
+            hero={<ResultBoard teams={match.teams} result={result} figureSize={96} />}
+        >
+            <PictureSection title={t('record.progression')}>
+                <ProgressionTable match={match} width={PICTURE_WIDTH - 2 * PICTURE_MARGIN} />
+            </PictureSection>
+            {lineups && (
+                <PictureSection title={t('common.screens.lineups')}>
+                    <View style={styles.columns}>
+                        {SIDES.map((side) => (
+                            <PictureLineup key={side} team={match.teams[side]} lineup={lineups[side]} />
+                        ))}
+                    </View>
+                </PictureSection>
+            )}
+            {award && (
+                <View style={styles.award}>
+                    <Icon name="star" size={30} color={lightTheme.colors.gold} />
+                    <View style={styles.fill}>
+                        <AppText variant="overline" tone="gold">
+                            {t('record.playerOfMatch')}
+                        </AppText>
+                        <AppText variant="title">{award.name}</AppText>
+                    </View>
+                    <AppText tone="muted" style={styles.awardDetail}>
+                        {award.detail}
+                    </AppText>
+                </View>
+            )}
+            {chukkers.length > 0 && (
+                <PictureSection title={t('common.screens.plays')}>
+                    {chukkers.map((chukker) => (
+                        <PictureChukker key={chukker.title} chukker={chukker} />
+                    ))}
+                </PictureSection>
+            )}
+            {officials.length > 0 && (
+                <PictureSection title={t('record.officials')}>
+                    <View style={styles.columns}>
+                        {officials.map(({ role, name }, index) => (
+                            <View key={index} style={styles.fill}>
+                                <AppText variant="small" tone="muted">
+                                    {role}
+                                </AppText>
+                                <AppText variant="bodyStrong">{name}</AppText>
+                            </View>
+                        ))}
+                    </View>
+                </PictureSection>
+            )}
+            {observations.length > 0 && (
+                <PictureSection title={t('record.observations')}>
+                    <AppText>{observations.join('\n')}</AppText>
+                </PictureSection>
+            )}
+            {isShortened && (
+                <AppText variant="smallStrong" tone="gold" centered>
+                    {t('record.shortened')}
+                </AppText>
+            )}
+        </PicturePage>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    columns: { flexDirection: 'row', gap: space.xl },
+    award: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        paddingVertical: space.md,
+        paddingHorizontal: space.lg,
+        borderRadius: radius.md,
+        backgroundColor: lightTheme.colors.goldTint,
+    },
+    awardDetail: { maxWidth: '45%', textAlign: 'right' },
+});

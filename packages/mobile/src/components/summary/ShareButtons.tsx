@@ -1,0 +1,68 @@
+import { getLocales } from 'expo-localization';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { paperOf } from '../../record/pdf/paper';
+import { recordHtml } from '../../record/pdf/recordHtml';
+import { recordContent, type RecordContent } from '../../record/recordContent';
+import { useServices } from '../../services/services';
+import type { SharedFile } from '../../services/sharing';
+import type { MatchSession } from '../../state/MatchSession';
+import { useWords } from '../../state/settings';
+import { space } from '../../styles/theme';
+import { Button, InlineError } from '../common';
+import { StagedRecord, type StagedRecordProps } from '../record/StagedRecord';
+import { useShare } from './useShare';
+
+export function ShareButtons({ session }: { session: MatchSession }): ReactNode {
+    const words = useWords();
+    const { sharing } = useServices();
+    const { share, making, hasFailed } = useShare();
+    const [staged, setStaged] = useState<StagedRecordProps | null>(null);
+
+    const savedContent = async (): Promise<RecordContent> => {
+        await session.idle();
+        return recordContent(session.saved.get(), words);
+    };
+    const makePicture = async (): Promise<SharedFile> => {
+        const content = await savedContent();
+        try {
+            const view = await new Promise<View>((onReady, onTooTall) => setStaged({ content, onReady, onTooTall }));
+            return await sharing.makePicture(view, content.fileName);
+        } finally {
+            setStaged(null);
+        }
+    };
+    const makePdf = async (): Promise<SharedFile> => {
+        const content = await savedContent();
+        const paper = paperOf(getLocales()[0].regionCode);
+        return sharing.makePdf(recordHtml(content, paper, words), paper, content.fileName);
+    };
+
+    return (
+        <>
+            <InlineError message={hasFailed ? words.t('summary.shareFailed') : null} />
+            <View style={styles.buttons}>
+                <Button
+                    icon="image-outline"
+                    label={words.t('summary.shareImage')}
+                    busy={making === 'png'}
+                    onPress={() => share('png', makePicture)}
+                    style={styles.button}
+                />
+                <Button
+                    icon="file-document-outline"
+                    label={words.t('summary.sharePdf')}
+                    busy={making === 'pdf'}
+                    onPress={() => share('pdf', makePdf)}
+                    style={styles.button}
+                />
+            </View>
+            {staged && <StagedRecord {...staged} />}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    buttons: { flexDirection: 'row', gap: space.sm },
+    button: { flex: 1 },
+});

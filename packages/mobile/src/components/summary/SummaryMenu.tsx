@@ -1,0 +1,55 @@
+import { clockOffers, currentChukker } from '@campana/rules';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useDialogs } from '../../state/dialogs';
+import { matchHref, type MatchPage } from '../../state/navigation';
+import { useWords } from '../../state/settings';
+import { useCommands } from '../../state/useCommands';
+import { IconButton, InlineError, ListRow, Sheet } from '../common';
+import type { MatchProps } from '../shell/withMatch';
+
+export function SummaryMenu({ session, match }: MatchProps): ReactNode {
+    const { t } = useWords();
+    const { confirm } = useDialogs();
+    const { run, failure, clearFailure } = useCommands(session);
+    const [isOpen, setIsOpen] = useState(false);
+    const chukker = currentChukker(match);
+
+    const close = (): void => {
+        setIsOpen(false);
+        clearFailure();
+    };
+    const goTo = (page: MatchPage): void => {
+        close();
+        router.navigate(matchHref(match.id, page));
+    };
+    const reopen = async (): Promise<void> => {
+        const message = t('summary.reopen.message', { number: match.chukkers.length });
+        const isSure = await confirm({ title: t('summary.reopen.title'), message, label: t('summary.reopen.confirm') });
+        if (isSure) await run({ type: 'reopenChukker' });
+    };
+
+    return (
+        <>
+            <IconButton icon="dots-vertical" label={t('common.more')} onPress={() => setIsOpen(true)} />
+            {isOpen && (
+                <Sheet title={t('common.more')} onClose={close}>
+                    <View>
+                        <ListRow leadsOn icon="account-group" label={t('common.screens.lineups')} onPress={() => goTo('lineups')} />
+                        <ListRow
+                            leadsOn
+                            icon="pencil-outline"
+                            label={t('common.screens.details')}
+                            onPress={() => goTo('details')}
+                        />
+                        {chukker && clockOffers(match, chukker).reopenChukker && (
+                            <ListRow icon="restore" label={t('summary.reopen.label')} onPress={reopen} />
+                        )}
+                    </View>
+                    <InlineError message={failure?.message} />
+                </Sheet>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,23 @@
+import type { RecordContent } from './recordContent';
+
+/** The picture is laid out this wide on every phone, and then scaled to `PICTURE_PIXELS`. */
+export const PICTURE_WIDTH = 600;
+export const PICTURE_MARGIN = 24;
+export const PICTURE_PIXELS = 1080;
+/** Phones capture 8,192 px at most; the rest is left for rounding. */
+export const TALLEST_PICTURE = (8150 * PICTURE_WIDTH) / PICTURE_PIXELS;
+export const PLAY_LINE_HEIGHT = 21;
+
+const SHORTENED_OBSERVATION_LINES = 40;
+
+/** Spares laying out a play-by-play that would be too tall even if no line wrapped. */
+const mayFit = ({ chukkers }: RecordContent): boolean =>
+    (chukkers.flatMap(({ lines }) => lines).length / 2) * PLAY_LINE_HEIGHT < TALLEST_PICTURE;
+
+/** What to try until a picture fits: the whole record, then its goals alone, then no play-by-play. */
+export function pictureVersions(whole: RecordContent): RecordContent[] {
+    const goals = whole.chukkers.map((chukker) => ({ ...chukker, lines: chukker.lines.filter(({ kind }) => kind === 'goal') }));
+    const isLong = whole.observations.length > SHORTENED_OBSERVATION_LINES;
+    const observations = isLong ? [...whole.observations.slice(0, SHORTENED_OBSERVATION_LINES), '…'] : whole.observations;
+    return [whole, { ...whole, observations, chukkers: goals }, { ...whole, observations, chukkers: [] }].filter(mayFit);
+}

@@ -1,0 +1,57 @@
+import { formatClock, lengthMs, OFFICIAL_ROLES, recordFileName, type BySide, type Match } from '@campana/rules';
+import { progressionColumns, type ProgressionColumn } from '../components/score/progressionColumns';
+import { formatDay } from '../i18n/dates';
+import { matchTitle } from '../i18n/matchWords';
+import type { Words } from '../i18n/words';
+import { awardContent, lineupContent, type AwardContent, type LineupContent } from './lineupContent';
+import { playsContent, type ChukkerContent } from './playsContent';
+import { resultContent, type ResultContent } from './resultContent';
+
+export interface Official {
+    readonly role: string;
+    readonly name: string;
+}
+
+/** All that the record says. The picture and the PDF only draw it, and leave out what is null or empty. */
+export interface RecordContent {
+    readonly match: Match;
+    readonly fileName: string;
+    readonly headline: string;
+    readonly date: string;
+    /** "Field 1 · 6 chukkers of 7 min · Open" */
+    readonly conditions: string;
+    readonly result: ResultContent;
+    readonly progression: readonly ProgressionColumn[];
+    readonly lineups: BySide<LineupContent> | null;
+    readonly award: AwardContent | null;
+    readonly officials: readonly Official[];
+    readonly chukkers: readonly ChukkerContent[];
+    /** A line each, as typed, with no more than one blank line in a row. */
+    readonly observations: readonly string[];
+}
+
+export function recordContent(match: Match, words: Words): RecordContent {
+    const { t, language } = words;
+    const length = t('record.length', { count: match.chukkerCount, length: formatClock(lengthMs(match)).replace(':00', '') });
+    const typedLines = match.observations
+        .trim()
+        .split(/\r\n?|\n/)
+        .map((line) => line.trimEnd());
+    return {
+        match,
+        fileName: recordFileName(match),
+        headline: match.tournament || matchTitle(match, words),
+        date: formatDay(match.date, language, 'long'),
+        conditions: [match.venue, length, t(`polo.format.${match.format}`)].filter(Boolean).join(' · '),
+        result: resultContent(match, words),
+        progression: progressionColumns(match, words),
+        lineups: lineupContent(match, words),
+        award: awardContent(match, words),
+        officials: OFFICIAL_ROLES.flatMap((role, index) => {
+            const name = match.officials[index];
+            return name ? [{ role: t(`polo.official.${role}`), name }] : [];
+        }),
+        chukkers: playsContent(match, words),
+        observations: typedLines.filter((line, index) => line || typedLines[index - 1]),
+    };
+}

@@ -1,0 +1,37 @@
+import { Mutex } from 'async-mutex';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { captureRef } from 'react-native-view-shot';
+import type { SharedFile, Sharing } from './sharing';
+
+const TYPES = {
+    png: { mimeType: 'image/png', UTI: 'public.png' },
+    pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+} as const;
+
+/** Two prints at once hang on Android. */
+const printer = new Mutex();
+
+/** Whoever receives a file sees its name, and the libraries make up random ones. */
+async function renamed({ kind, name, uri }: SharedFile): Promise<SharedFile> {
+    const target = new File(Paths.cache, `${name}.${kind}`);
+    await new File(uri).move(target, { overwrite: true });
+    return { kind, name, uri: target.uri };
+}
+
+export const expoSharing: Sharing = {
+    async makePicture(view, name) {
+        // On iOS the default way of drawing leaves a tall view blank, and the result is a bare path.
+        const place = await captureRef(view, { format: 'png', result: 'tmpfile', useRenderInContext: true });
+        return renamed({ kind: 'png', name, uri: place.replace(/^\//, 'file:///') });
+    },
+
+    async makePdf(html, { width, height, margin }, name) {
+        const margins = { top: margin, right: margin, bottom: margin, left: margin };
+        const { uri } = await printer.runExclusive(() => printToFileAsync({ html, width, height, margins, textZoom: 100 }));
+        return renamed({ kind: 'pdf', name, uri });
+    },
+
+    share: ({ kind, uri }, { t }) => shareAsync(uri, { ...TYPES[kind], dialogTitle: t('record.title') }),
+};

@@ -1,0 +1,24 @@
+import type { View } from 'react-native';
+import type { Words } from '../i18n/words';
+
+/** In points, 72 to the inch. */
+export interface Paper {
+    readonly width: number;
+    readonly height: number;
+    readonly margin: number;
+}
+
+export interface SharedFile {
+    readonly kind: 'png' | 'pdf';
+    /** Without the extension, which is its kind. */
+    readonly name: string;
+    readonly uri: string;
+}
+
+export interface Sharing {
+    /** The view must be laid out. The picture has its size in the device's pixels. */
+    makePicture(view: View, name: string): Promise<SharedFile>;
+    makePdf(html: string, paper: Paper, name: string): Promise<SharedFile>;
+    /** Opens the share sheet. Cancelling resolves just as sharing does, and it may never settle at all. */
+    share(file: SharedFile, words: Words): Promise<void>;
+}

@@ -1,0 +1,3 @@
+export * from './chukkerRecords';
+export * from './fileName';
+export * from './lineupRecord';
