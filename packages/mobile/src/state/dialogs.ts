@@ -13,6 +13,9 @@ export interface Question<T> {
     readonly answers: readonly Answer<T>[];
 }
 
+/** A question with one answer besides Cancel. */
+export type Confirmation = Omit<Question<true>, 'answers'> & Omit<Answer<true>, 'value'>;
+
 export interface Toast {
     readonly message: string;
     readonly action?: { readonly label: string; readonly onPress: () => void };
@@ -21,7 +24,7 @@ export interface Toast {
 export interface Dialogs {
     /** Resolves to the chosen answer's value, or to null if cancelled. */
     readonly ask: <T>(question: Question<T>) => Promise<T | null>;
-    readonly confirm: (question: Omit<Question<true>, 'answers'> & Omit<Answer<true>, 'value'>) => Promise<boolean>;
+    readonly confirm: (question: Confirmation) => Promise<boolean>;
     /** Shows a passing message at the foot of the screen; null takes it away. */
     readonly toast: (toast: Toast | null) => void;
 }

@@ -1,11 +1,13 @@
-import type { Command, Match } from '@campana/rules';
+import { formatScore, isExtraTimeVoid, leaderOf, scoreOf, type Command, type Match } from '@campana/rules';
 import { useCallback, useState } from 'react';
 import { describeRefusal } from '../i18n/describeRefusal';
 import { matchTitle } from '../i18n/matchWords';
+import type { Words } from '../i18n/words';
 import { useCore } from './core';
-import { useDialogs } from './dialogs';
+import { useDialogs, type Confirmation } from './dialogs';
 import type { MatchSession } from './MatchSession';
 import { useWords } from './settings';
+import type { Timekeeper } from './Timekeeper';
 
 export interface CommandFailure {
     readonly message: string;
@@ -20,6 +22,20 @@ export interface Commands {
     readonly clearFailure: () => void;
 }
 
+/** The match as it would be, if the commands untie a regular time that extra chukkers were played to settle. */
+function untiedBy(timekeeper: Timekeeper, session: MatchSession, commands: readonly Command[]): Match | null {
+    const match = session.accepted.get();
+    if (match.chukkers.length <= match.chukkerCount || isExtraTimeVoid(match)) return null;
+    const verdict = timekeeper.preview(session, commands);
+    return verdict.ok && isExtraTimeVoid(verdict.match) ? verdict.match : null;
+}
+
+function newResultQuestion(match: Match, { t }: Words): Confirmation {
+    const score = scoreOf(match);
+    const message = t('plays.unties.message', { team: match.teams[leaderOf(score) ?? 'A'].name, score: formatScore(score) });
+    return { title: t('plays.unties.title'), message, label: t('plays.unties.confirm') };
+}
+
 /** The way from a tap to the store. Whoever calls it shows `failure` inline. */
 export function useCommands(session: MatchSession): Commands {
     const { timekeeper } = useCore();
@@ -30,6 +46,8 @@ export function useCommands(session: MatchSession): Commands {
     const run = useCallback(
         async (...commands: Command[]): Promise<Match | null> => {
             const { t } = words;
+            const untied = untiedBy(timekeeper, session, commands);
+            if (untied && !(await confirm(newResultQuestion(untied, words)))) return null;
             let result = await timekeeper.run(session, commands);
             if ('rival' in result) {
                 const { rival } = result;

@@ -3,7 +3,7 @@ import type { Chukker, Match } from '../match/types';
 import { isBell } from '../plays/order';
 import type { Stamp } from '../plays/types';
 import { catchUp } from './bells';
-import { elapsedAt, formatSeconds, SECOND_MS, type BellTimes } from './time';
+import { elapsedAt, formatClock, formatSeconds, SECOND_MS, type BellTimes } from './time';
 
 export interface ClockReading {
     /** "7:00" counting down, or "+0:12" counting up in grace. */
@@ -14,7 +14,10 @@ export interface ClockReading {
     readonly changesInMs: number | null;
 }
 
-/** The countdown rounds up, so it reads 0:00 only at the bell. */
+/** The countdown to a bell rounds up, so it reads 0:00 only at the bell. Grace counts up from it. */
+export const countdownText = (clockMs: number, bellMs: number, isGrace = clockMs > bellMs): string =>
+    isGrace ? `+${formatClock(clockMs - bellMs)}` : formatSeconds(Math.ceil((bellMs - clockMs) / SECOND_MS));
+
 export function readClock(chukker: Chukker, { firstMs, finalMs }: BellTimes, now: number): ClockReading {
     const elapsed = Math.min(elapsedAt(chukker, now), finalMs);
     const isGrace = firstMs !== null && elapsed >= firstMs;
@@ -22,7 +25,7 @@ export function readClock(chukker: Chukker, { firstMs, finalMs }: BellTimes, now
     const secondsToBell = Math.ceil(toBellMs / SECOND_MS);
     const changesInMs = Math.min(toBellMs % SECOND_MS || SECOND_MS, SECOND_MS - (elapsed % SECOND_MS));
     return {
-        text: isGrace ? `+${formatSeconds(Math.floor((elapsed - firstMs) / SECOND_MS))}` : formatSeconds(secondsToBell),
+        text: countdownText(elapsed, firstMs ?? finalMs, isGrace),
         isGrace,
         secondsToBell,
         changesInMs: chukker.runStartedAt === null ? null : changesInMs,

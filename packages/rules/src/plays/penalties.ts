@@ -1,5 +1,6 @@
 import type { Side } from '../match/sides';
 import type { Match } from '../match/types';
+import { eligiblePlayers } from './field';
 import { compareStamps } from './order';
 import type { Play, Stamp } from './types';
 
@@ -33,6 +34,12 @@ export function goalToReuse(match: Match, side: Side, moment: Stamp, foulId?: st
     return [after, isRecent ? before : undefined].find(
         (play) => play?.type === 'goal' && play.side === side && play.foulId === null && play.credit === null
     );
+}
+
+/** Whoever took the team's last penalty, if they are on the field for this one. */
+export function likelyTaker(match: Match, side: Side, shot: Stamp): string | null {
+    const last = match.plays.findLast((play) => play.side === side && play.executorId !== null && compareStamps(play, shot) <= 0);
+    return eligiblePlayers(match, side, shot).find((player) => player.id === last?.executorId)?.id ?? null;
 }
 
 /** A penalty without its goal. Penalty 1 has no shot to wait for. */

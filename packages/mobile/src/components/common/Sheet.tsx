@@ -15,13 +15,15 @@ interface SheetProps extends PropsWithChildren {
     /** Shows a back arrow, for a sheet with steps. Android's back button follows it. */
     onBack?: () => void;
     footer?: ReactNode;
+    /** Takes the whole height, so that choices stay where they are as more of a form appears. */
+    isTall?: boolean;
 }
 
 /**
  * Open for as long as it is mounted, under the running clock and its controls.
  * It draws through a portal, one render late: a text field's state must live in a component among its children.
  */
-export function Sheet({ title, subtitle, onClose, onBack, footer, children }: SheetProps): ReactNode {
+export function Sheet({ title, subtitle, onClose, onBack, footer, isTall, children }: SheetProps): ReactNode {
     const { t } = useWords();
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
@@ -35,7 +37,7 @@ export function Sheet({ title, subtitle, onClose, onBack, footer, children }: Sh
                     role="dialog"
                     aria-label={title}
                     onAccessibilityEscape={onClose}
-                    style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+                    style={[styles.sheet, isTall && styles.tall, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
                 >
                     <View style={[styles.header, !onBack && styles.indented]}>
                         {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
@@ -75,6 +77,7 @@ const styles = StyleSheet.create({
         borderTopLeftRadius: radius.xl,
         borderTopRightRadius: radius.xl,
     },
+    tall: { flexBasis: 820 },
     header: { flexDirection: 'row', alignItems: 'center', padding: space.xs },
     indented: { paddingLeft: space.lg },
     titles: {

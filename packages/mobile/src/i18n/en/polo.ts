@@ -29,7 +29,7 @@ export const polo = {
         p6: 'Penalty 6',
         other: 'Other penalty',
     },
-    outcome: { open: 'Open', scored: 'Scored', missed: 'Missed', noShot: 'No shot' },
+    outcome: { open: 'Pending', scored: 'Scored', missed: 'Missed', noShot: 'No shot' },
     credit: { ownGoal: 'Own goal', pony: 'Pony', unknown: 'Unknown' },
     endReason: { closedAtPlay: 'Closed at the play', goldenGoal: 'Golden goal', manual: 'Ended early' },
     detail: {
@@ -45,7 +45,16 @@ export const polo = {
         scored: 'scored',
         missed: 'missed',
     },
+    momentum: {
+        title: 'Momentum',
+        won: '%{chukker}: %{team} by %{margin}, %{goals}',
+        level: '%{chukker}: level, %{goals}',
+        inPlay: 'in play',
+        hint: 'Tap a chukker to see its goals.',
+        noGoals: 'No goals in this chukker.',
+    },
     progression: {
+        title: 'Chukker by chukker',
         chukker: 'Chukker',
         total: 'Total',
         score: 'Score',

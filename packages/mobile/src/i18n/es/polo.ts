@@ -47,7 +47,16 @@ export const polo: typeof english = {
         scored: 'convertido',
         missed: 'errado',
     },
+    momentum: {
+        title: 'Dominio por chukker',
+        won: '%{chukker}: %{team} por %{margin}, %{goals}',
+        level: '%{chukker}: igualado, %{goals}',
+        inPlay: 'en juego',
+        hint: 'Toca un chukker para ver sus goles.',
+        noGoals: 'No hubo goles en este chukker.',
+    },
     progression: {
+        title: 'Progresión',
         chukker: 'Chukker',
         total: 'Total',
         score: 'Marcador',

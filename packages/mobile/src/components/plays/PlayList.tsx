@@ -1,0 +1,68 @@
+import { formatScore, isInProgress, type Match, type Play } from '@campana/rules';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { chukkerName } from '../../i18n/matchWords';
+import { useWords } from '../../state/settings';
+import { radius, space, useAppTheme } from '../../styles/theme';
+import { AppText, SectionTitle } from '../common';
+import { PlayRow } from './PlayRow';
+import type { ChukkerItem, PlayItem } from './playRows';
+
+/** More rows than any screen shows at once. */
+const SCREENFUL = 24;
+const FLOATING_BUTTON_ROOM = 88;
+
+function ChukkerHeading({ match, item }: { match: Match; item: ChukkerItem }): ReactNode {
+    const words = useWords();
+    const { colors } = useAppTheme();
+    return (
+        <View style={[styles.heading, { backgroundColor: colors.surface }]}>
+            <SectionTitle style={styles.name}>{chukkerName(match, item.number, words)}</SectionTitle>
+            <AppText variant="smallStrong" tone={item.goals ? 'text' : 'gold'}>
+                {item.goals ? formatScore(item.goals) : words.t('plays.notCounting')}
+            </AppText>
+        </View>
+    );
+}
+
+interface PlayListProps {
+    match: Match;
+    rows: readonly (ChukkerItem | PlayItem)[];
+    onOpen: (play: Play) => void;
+}
+
+export function PlayList({ match, rows, onOpen }: PlayListProps): ReactNode {
+    const { bottom } = useSafeAreaInsets();
+    return (
+        <FlashList
+            data={rows}
+            keyExtractor={(item) => item.key}
+            getItemType={(item) => item.kind}
+            // During a match, the play to check is one of the latest.
+            maintainVisibleContentPosition={{ startRenderingFromBottom: isInProgress(match) && rows.length > SCREENFUL }}
+            contentContainerStyle={{ paddingHorizontal: space.md, paddingBottom: bottom + FLOATING_BUTTON_ROOM }}
+            renderItem={({ item }) =>
+                item.kind === 'chukker' ? (
+                    <ChukkerHeading match={match} item={item} />
+                ) : (
+                    <PlayRow match={match} item={item} onOpen={onOpen} />
+                )
+            }
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        marginTop: space.md,
+        paddingHorizontal: space.lg,
+        paddingVertical: space.md,
+        borderTopLeftRadius: radius.lg,
+        borderTopRightRadius: radius.lg,
+    },
+    name: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import type { EnteredType } from '@campana/rules';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWords } from '../../../state/settings';
+import { radius, space, useAppTheme } from '../../../styles/theme';
+import { AppText, Icon, Tap } from '../../common';
+import { PLAY_ICONS } from '../playIcons';
+
+interface KindGridProps {
+    kinds: readonly EnteredType[];
+    value?: EnteredType | null;
+    isLarge?: boolean;
+    onChange: (kind: EnteredType) => void;
+}
+
+export function KindGrid({ kinds, value, isLarge, onChange }: KindGridProps): ReactNode {
+    const { t } = useWords();
+    const { colors } = useAppTheme();
+    return (
+        <View style={styles.grid}>
+            {kinds.map((kind) => {
+                const isFilled = isLarge || kind === value;
+                const ink = isFilled ? colors.onPrimary : colors.text;
+                return (
+                    <Tap
+                        key={kind}
+                        label={t(`polo.play.${kind}`)}
+                        selected={value === undefined ? undefined : kind === value}
+                        onPress={() => onChange(kind)}
+                        style={[styles.tile, isLarge && styles.large, { backgroundColor: isFilled ? colors.primary : colors.tint }]}
+                    >
+                        <Icon name={PLAY_ICONS[kind]} size={isLarge ? 32 : 22} color={ink} />
+                        <AppText variant={isLarge ? 'title' : 'smallStrong'} color={ink} centered>
+                            {t(`polo.play.${kind}`)}
+                        </AppText>
+                    </Tap>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+    tile: {
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 2,
+        minWidth: 84,
+        minHeight: 64,
+        padding: 2,
+        borderRadius: radius.md,
+    },
+    large: { flexBasis: 0, gap: space.xs, minHeight: 104, borderRadius: radius.lg },
+});
