@@ -89,7 +89,7 @@ export const PlayerRow = memo(function PlayerRow({ form, side, index, teamName, 
 const styles = StyleSheet.create({
     player: { gap: space.xs },
     fields: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', justifyContent: 'flex-end', gap: space.sm },
-    name: { flexGrow: 1, flexBasis: 150 },
+    name: { flexGrow: 1, flexBasis: 120 },
     // Takes the room of a shirt number, so that the names line up.
     remove: { marginHorizontal: -space.sm },
 });

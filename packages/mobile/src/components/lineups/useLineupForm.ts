@@ -9,7 +9,7 @@ export function useLineupForm(match: Match, onChange: (values: LineupValues) => 
     const form = useForm<LineupValues>({ defaultValues, mode: 'onChange', resolver: lineupResolver(match.mode) });
 
     // A name's error can come or go with another field. Checking only those that did leaves the other rows undrawn.
-    const handleChange = useEffectEvent((values: LineupValues) => {
+    const recheckNames = (values: LineupValues): void => {
         for (const side of SIDES) {
             values[side].forEach((row, index, team) => {
                 const path = `${side}.${index}.name` as const;
@@ -19,9 +19,16 @@ export function useLineupForm(match: Match, onChange: (values: LineupValues) => 
                 if (problem !== shown && !isYetToBeTyped) void form.trigger(path);
             });
         }
+    };
+
+    const handleChange = useEffectEvent((values: LineupValues) => {
+        recheckNames(values);
         onChange(values);
     });
     useEffect(() => form.subscribe({ formState: { values: true }, callback: ({ values }) => handleChange(values) }), [form]);
+
+    const handleModeChange = useEffectEvent(() => recheckNames(form.getValues()));
+    useEffect(() => handleModeChange(), [match.mode]);
 
     return form;
 }
