@@ -23,3 +23,4 @@ export { SwitchRow } from './SwitchRow';
 export { Tap } from './Tap';
 export { TeamLabel } from './TeamLabel';
 export { TextField, type TextFieldProps } from './TextField';
+export { useLeaveGuard } from './useLeaveGuard';

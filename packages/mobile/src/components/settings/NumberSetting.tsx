@@ -22,7 +22,8 @@ export function NumberSetting({ name }: { name: NumberName }): ReactNode {
         beforeTyping.current = how === 'typed' ? (beforeTyping.current ?? readNumber(name, shown) ?? stored) : null;
         // "20" is typed by way of "2", so a value that turns out invalid takes back what its start had saved.
         const isSaved = await save({ [name]: readNumber(name, text) ?? beforeTyping.current ?? stored });
-        if (!isSaved || how === 'stepped') setDraft((latest) => (latest === entry ? null : latest));
+        const isSettled = beforeTyping.current === null && readNumber(name, text) !== null;
+        if (!isSaved || isSettled) setDraft((latest) => (latest === entry ? null : latest));
     };
 
     const endTyping = (): void => {

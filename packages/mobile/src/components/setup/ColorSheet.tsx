@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
     shirt: { width: '25%', alignItems: 'center', gap: space.xs },
     entry: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.sm },
-    hex: { flex: 1 },
+    hex: { flex: 1, marginTop: -6 },
 });

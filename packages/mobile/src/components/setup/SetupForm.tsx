@@ -1,11 +1,9 @@
 import type { Match, MatchSetup } from '@campana/rules';
-import { useNavigation, type Href } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import type { Href } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
-import { useDialogs } from '../../state/dialogs';
 import { useWords } from '../../state/settings';
-import { Button, Columns, InlineError, Screen, type ButtonProps } from '../common';
+import { Button, Columns, InlineError, Screen, useLeaveGuard, type ButtonProps } from '../common';
 import { ClockCard } from './ClockCard';
 import { ModePicker } from './ModePicker';
 import { OccasionCards } from './OccasionCards';
@@ -30,22 +28,15 @@ interface SetupFormProps {
 export function SetupForm(props: SetupFormProps): ReactNode {
     const { title, parent, initial, isClockFixed = false, proNotice, action, error, save, onSaved } = props;
     const words = useWords();
-    const { t } = words;
-    const { confirm } = useDialogs();
-    const navigation = useNavigation();
     const form = useForm<SetupValues>({ defaultValues: toValues(initial), mode: 'onChange' });
     const { isDirty, isSubmitting } = form.formState;
     const [saved, setSaved] = useState<Match | null>(null);
     // A second tap can land before the button has been drawn as busy.
     const isTaken = useRef(false);
 
-    usePreventRemove(isDirty && !saved, async ({ data }) => {
-        const question = { title: t('setup.unsaved.title'), message: t('setup.unsaved.message') };
-        if (await confirm({ ...question, label: t('setup.unsaved.discard'), isDestructive: true }))
-            navigation.dispatch(data.action);
-    });
+    useLeaveGuard(isDirty && !saved);
 
-    // Leaves after the render that lifts the question above.
+    // Leaves after the render that lifts the guard.
     const leave = useEffectEvent(onSaved);
     useEffect(() => {
         if (saved) leave(saved);
@@ -63,7 +54,7 @@ export function SetupForm(props: SetupFormProps): ReactNode {
     const footer = (
         <>
             <InlineError message={error} />
-            <Button kind="accent" size="large" busy={isSubmitting} onPress={submit} {...action} />
+            <Button kind="accent" busy={isSubmitting} onPress={submit} {...action} />
         </>
     );
     const essentials = (
