@@ -6,8 +6,19 @@ import { BrowserShareSheet } from './BrowserShareSheet';
 /** A browser makes a PDF only through its print dialog, so here a PDF is the page to print. */
 const pages = new WeakMap<SharedFile, string>();
 
+/** The capture redraws each word on a canvas, which has no tabular figures and does not round letters to pixels. */
+function spaceTextAsCanvasDoes(picture: HTMLElement): void {
+    for (const { style } of picture.querySelectorAll('div')) {
+        style.fontVariantNumeric = 'normal';
+        style.textRendering = 'geometricPrecision';
+    }
+}
+
 export const browserSharing: Sharing = {
-    makePicture: async (view, name) => ({ kind: 'png', name, uri: await captureRef(view, { format: 'png', result: 'data-uri' }) }),
+    async makePicture(view, name) {
+        if (view instanceof HTMLElement) spaceTextAsCanvasDoes(view);
+        return { kind: 'png', name, uri: await captureRef(view, { format: 'png', result: 'data-uri' }) };
+    },
 
     async makePdf(html, _paper, name) {
         const file: SharedFile = { kind: 'pdf', name, uri: 'about:srcdoc' };

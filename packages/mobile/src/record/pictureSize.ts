@@ -8,16 +8,20 @@ export const PICTURE_PIXELS = 1080;
 export const TALLEST_PICTURE = (8150 * PICTURE_WIDTH) / PICTURE_PIXELS;
 export const PLAY_LINE_HEIGHT = 21;
 
-const SHORTENED_OBSERVATION_LINES = 40;
+const OPENING = { lines: 12, characters: 800 };
+
+function openingOf(lines: readonly string[]): readonly string[] {
+    const opening = [...lines.slice(0, OPENING.lines).join('\n')].slice(0, OPENING.characters).join('');
+    return opening === lines.join('\n') ? lines : `${opening.trimEnd()}…`.split('\n');
+}
 
 /** Spares laying out a play-by-play that would be too tall even if no line wrapped. */
 const mayFit = ({ chukkers }: RecordContent): boolean =>
     (chukkers.flatMap(({ lines }) => lines).length / 2) * PLAY_LINE_HEIGHT < TALLEST_PICTURE;
 
-/** What to try until a picture fits: the whole record, then its goals alone, then no play-by-play. */
+/** What to try until a picture fits: the whole record, then its goals and the observations' opening, then no plays. */
 export function pictureVersions(whole: RecordContent): RecordContent[] {
     const goals = whole.chukkers.map((chukker) => ({ ...chukker, lines: chukker.lines.filter(({ kind }) => kind === 'goal') }));
-    const isLong = whole.observations.length > SHORTENED_OBSERVATION_LINES;
-    const observations = isLong ? [...whole.observations.slice(0, SHORTENED_OBSERVATION_LINES), '…'] : whole.observations;
+    const observations = openingOf(whole.observations);
     return [whole, { ...whole, observations, chukkers: goals }, { ...whole, observations, chukkers: [] }].filter(mayFit);
 }

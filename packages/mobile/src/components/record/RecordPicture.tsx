@@ -78,7 +78,7 @@ export function RecordPicture({ content, isShortened }: RecordPictureProps): Rea
             )}
             {observations.length > 0 && (
                 <PictureSection title={t('record.observations')}>
-                    <AppText>{observations.join('\n')}</AppText>
+                    <AppText variant="small">{observations.join('\n')}</AppText>
                 </PictureSection>
             )}
             {isShortened && (
