@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDay } from '../../i18n/dates';
 import { matchTitle } from '../../i18n/matchWords';
 import { useWords } from '../../state/settings';
-import { size, space } from '../../styles/theme';
+import { board, size, space } from '../../styles/theme';
 import { AppText, Card, IconButton, OnBoard, Tap, TeamLabel } from '../common';
 import { StatusBadge } from './StatusBadge';
 import { statusWords } from './statusWords';
@@ -27,7 +27,7 @@ function CardFace({ match, today, onOpen, onOptions }: MatchCardProps): ReactNod
     const teams = hasScore ? SIDES.map((side) => `${match.teams[side].name} ${formatGoals(score[side])}`) : [title];
     const spoken = [...teams, statusWords(match, words), match.tournament, day, mode].filter(Boolean).join(', ');
     return (
-        <Card style={styles.card}>
+        <Card style={[styles.card, isInProgress(match) && styles.inProgress]}>
             <Tap label={spoken} testID="match-row" onPress={onOpen} style={styles.face}>
                 <View style={styles.top}>
                     <StatusBadge match={match} />
@@ -76,6 +76,8 @@ export function MatchCard(props: MatchCardProps): ReactNode {
 
 const styles = StyleSheet.create({
     card: { padding: 0 },
+    // In the dark theme, navy alone would not set it apart.
+    inProgress: { borderColor: board.amber },
     face: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
     top: {
         flexDirection: 'row',

@@ -9,6 +9,7 @@ import { Button, InlineError, Loading, Placeholder, SectionTitle } from '../comm
 import { listItems, type ListItem } from './listItems';
 import { MatchOptionsSheet } from './MatchOptionsSheet';
 import { MatchRow } from './MatchRow';
+import { RestWhileCovered } from './RestWhileCovered';
 import { UnreadableRow } from './UnreadableRow';
 import { useDeleteMatch } from './useDeleteMatch';
 import { useToday } from './useToday';
@@ -69,17 +70,19 @@ export function MatchList({ list, empty, bottomRoom = space.md }: MatchListProps
                     {list.hasFailed && retry}
                 </View>
             )}
-            <FlashList
-                testID="match-list"
-                data={items}
-                renderItem={renderItem}
-                keyExtractor={keyOf}
-                getItemType={kindOf}
-                onEndReached={list.loadMore}
-                onEndReachedThreshold={1}
-                maintainVisibleContentPosition={NO_ANCHOR}
-                contentContainerStyle={{ paddingBottom: bottomRoom }}
-            />
+            <RestWhileCovered>
+                <FlashList
+                    testID="match-list"
+                    data={items}
+                    renderItem={renderItem}
+                    keyExtractor={keyOf}
+                    getItemType={kindOf}
+                    onEndReached={list.loadMore}
+                    onEndReachedThreshold={1}
+                    maintainVisibleContentPosition={NO_ANCHOR}
+                    contentContainerStyle={{ paddingBottom: bottomRoom }}
+                />
+            </RestWhileCovered>
             {optionsFor && <MatchOptionsSheet match={optionsFor} onDelete={askToDelete} onClose={() => setOptionsFor(null)} />}
         </>
     );
