@@ -1,8 +1,13 @@
 import { createExpoSound } from '@campana/mobile/src/services/expoSound';
 import type { Sound } from '@campana/mobile/src/services/sound';
 
-/** The phone's own player. A browser refuses sound, with an error, until the page has been tapped. */
+/**
+ * The phone's own player. A browser rejects `play()` before the page's first tap, or when a tone is restarted as it begins,
+ * and expo-audio drops that promise, so it can only be handled here.
+ */
 export function createBrowserSound(): Sound {
-    const sound = createExpoSound();
-    return { ...sound, play: (tone) => navigator.userActivation.hasBeenActive && sound.play(tone) };
+    window.addEventListener('unhandledrejection', (event) => {
+        if (event.reason instanceof DOMException && event.reason.message.includes('play()')) event.preventDefault();
+    });
+    return createExpoSound();
 }

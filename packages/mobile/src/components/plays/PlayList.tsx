@@ -9,9 +9,11 @@ import { radius, space, useAppTheme } from '../../styles/theme';
 import { AppText, SectionTitle } from '../common';
 import { PlayRow } from './PlayRow';
 import type { ChukkerItem, PlayItem } from './playRows';
+import { useLandedPlay } from './useLandedPlay';
 
 /** More rows than any screen shows at once. */
 const SCREENFUL = 24;
+const FIRST_ROWS = 4;
 const FLOATING_BUTTON_ROOM = 88;
 
 function ChukkerHeading({ match, item }: { match: Match; item: ChukkerItem }): ReactNode {
@@ -35,13 +37,18 @@ interface PlayListProps {
 
 export function PlayList({ match, rows, onOpen }: PlayListProps): ReactNode {
     const { bottom } = useSafeAreaInsets();
+    const landed = useLandedPlay(match.plays);
+    const landedAt = rows.findIndex((row) => row.key === landed?.id);
     return (
         <FlashList
+            // A fresh list shows a play where it landed, and keeps the recycled rows in order for a screen reader.
+            key={landed && `${landed.id} ${landed.chukkerNumber} ${landed.clockMs}`}
+            initialScrollIndex={landedAt > FIRST_ROWS && rows.length > SCREENFUL ? landedAt - 2 : undefined}
             data={rows}
             keyExtractor={(item) => item.key}
             getItemType={(item) => item.kind}
             // During a match, the play to check is one of the latest.
-            maintainVisibleContentPosition={{ startRenderingFromBottom: isInProgress(match) && rows.length > SCREENFUL }}
+            maintainVisibleContentPosition={{ startRenderingFromBottom: !landed && isInProgress(match) && rows.length > SCREENFUL }}
             contentContainerStyle={{ paddingHorizontal: space.md, paddingBottom: bottom + FLOATING_BUTTON_ROOM }}
             renderItem={({ item }) =>
                 item.kind === 'chukker' ? (
