@@ -5,6 +5,8 @@ import { expect, test } from './support/test';
 const hostedBy = (name: string, date = SETUP.date) =>
     new MatchDriver({ date, teams: { ...SETUP.teams, A: { ...SETUP.teams.A, name } } }, name).do({ type: 'beginMatch' }).match;
 
+const pastMatches = (length: number) => Array.from({ length }, (_, index) => hostedBy(`Club${index}`, `${2026 - index}-06-01`));
+
 const card = (app: App, team: string) => app.id('match-row').filter({ hasText: team });
 
 async function swipe(app: App, team: string) {
@@ -49,10 +51,7 @@ test('matches stand newest first under their headings', async ({ app }) => {
 });
 
 test('a long list keeps its place, and shows the new score, after a visit to Live', async ({ app }) => {
-    await app.open(
-        '/',
-        Array.from({ length: 45 }, (_, index) => hostedBy(`Club${index}`, `${2026 - index}-06-01`))
-    );
+    await app.open('/', pastMatches(45));
     const oldest = card(app, 'Club44');
     await app.id('match-list').hover();
     await expect(async () => {
@@ -72,4 +71,11 @@ test('a long list keeps its place, and shows the new score, after a visit to Liv
     await swipe(app, 'Club44');
     await app.tap('Delete');
     await expect(oldest).toHaveCount(0);
+});
+
+test('a new match is in sight at the top of a full list', async ({ app }) => {
+    await app.open('/', pastMatches(10));
+    await app.setUpMatch();
+    await app.tap('Back');
+    await expect(card(app, '7 Jan')).toBeInViewport({ ratio: 1 });
 });
