@@ -56,6 +56,8 @@ export interface AppTheme extends MD3Theme {
     readonly colors: MD3Theme['colors'] & Meanings;
     /** How far the device's text size may enlarge text. */
     readonly maxTextScale: number;
+    /** Enlarges text and icons, for a board that is read from metres away. */
+    readonly zoom: number;
 }
 
 /** Sets every Material role, so that none of Paper's own palette shows through. */
@@ -92,7 +94,7 @@ function themeOf(base: MD3Theme, meanings: Meanings, maxTextScale = 2): AppTheme
         elevation: { level0: 'transparent', level1: surface, level2: surface, level3: surface, level4: surface, level5: surface },
     };
     const paperFonts = configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 } });
-    return { ...base, colors, fonts: paperFonts, maxTextScale };
+    return { ...base, colors, fonts: paperFonts, maxTextScale, zoom: 1 };
 }
 
 // Light and dark
@@ -148,5 +150,7 @@ export const boardTheme = themeOf(
     },
     1.25
 );
+
+export const bigBoardTheme: AppTheme = { ...boardTheme, zoom: 1.5, maxTextScale: 1 };
 
 export const useAppTheme = (): AppTheme => useTheme<AppTheme>();

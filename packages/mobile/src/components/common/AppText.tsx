@@ -17,7 +17,8 @@ export interface AppTextProps extends TextProps {
 export const LINE_HEIGHT = 1.2;
 
 export function AppText({ variant = 'body', tone = 'text', color, fittedSize, centered, style, ...rest }: AppTextProps): ReactNode {
-    const { colors, maxTextScale } = useAppTheme();
+    const { colors, maxTextScale, zoom } = useAppTheme();
+    const size = fittedSize ?? (zoom === 1 ? undefined : typography[variant].fontSize * zoom);
     return (
         <Text
             allowFontScaling={fittedSize === undefined && maxTextScale > 1}
@@ -25,7 +26,7 @@ export function AppText({ variant = 'body', tone = 'text', color, fittedSize, ce
             style={[
                 typography[variant],
                 { color: color ?? colors[tone] },
-                fittedSize !== undefined && { fontSize: fittedSize, lineHeight: Math.round(fittedSize * LINE_HEIGHT) },
+                size !== undefined && { fontSize: size, lineHeight: Math.round(size * LINE_HEIGHT) },
                 centered && { textAlign: 'center' },
                 style,
             ]}

@@ -38,7 +38,7 @@ export function Button(props: ButtonProps): ReactNode {
         style,
         ...rest
     } = props;
-    const { colors } = useAppTheme();
+    const { colors, zoom } = useAppTheme();
     const [fill, ink] = {
         primary: [colors.primary, colors.onPrimary],
         accent: [board.amber, board.navy],
@@ -55,7 +55,7 @@ export function Button(props: ButtonProps): ReactNode {
             disabled={disabled || busy || guarded}
             style={[
                 styles.button,
-                { minHeight, paddingHorizontal: padding, backgroundColor: fill },
+                { minHeight: minHeight * zoom, paddingHorizontal: padding, backgroundColor: fill },
                 kind === 'outlined' && { borderWidth: 1, borderColor: colors.outline },
                 disabled && styles.disabled,
                 style,

@@ -14,10 +14,10 @@ interface IconProps {
 
 /** Always decoration: the control or the text beside it carries the words. */
 export const Icon = memo(function Icon({ name, size = 24, color }: IconProps): ReactNode {
-    const { colors } = useAppTheme();
+    const { colors, zoom } = useAppTheme();
     return (
         <View aria-hidden>
-            <Svg width={size} height={size} viewBox="0 0 24 24">
+            <Svg width={size * zoom} height={size * zoom} viewBox="0 0 24 24">
                 <Path d={paths[name]} fill={color ?? colors.text} />
             </Svg>
         </View>

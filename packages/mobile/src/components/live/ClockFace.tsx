@@ -37,11 +37,11 @@ export const ClockFace = memo(function ClockFace({ clock, width, height }: Clock
                 tone={isGrace || isLastSeconds ? 'gold' : 'text'}
                 fittedSize={size}
                 centered
-                style={{ marginTop: -trim * 1.25, marginBottom: -trim * 0.75 }}
+                style={{ marginTop: -trim * 1.45, marginBottom: -trim * 0.55 }}
             >
                 {text}
             </AppText>
-            <AppText tone="muted" fittedSize={Math.max(16, Math.min(26, size / 12))} centered>
+            <AppText tone="muted" fittedSize={Math.max(16, Math.min(28, height / 18))} centered>
                 {caption}
             </AppText>
         </View>

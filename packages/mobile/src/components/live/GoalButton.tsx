@@ -72,7 +72,7 @@ export const GoalButton = memo(function GoalButton({
                 {late && score !== null && ` · C${endedChukker}`}
             </AppText>
             <AppText
-                variant={height > 150 ? 'heading' : 'smallStrong'}
+                variant={height > 150 && width > 150 ? 'heading' : 'smallStrong'}
                 color={ink}
                 numberOfLines={score === null && !late ? 2 : 1}
                 centered

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { namePlay } from '../../i18n/describePlay';
 import { useWords } from '../../state/settings';
-import { size, space } from '../../styles/theme';
+import { size, space, useAppTheme } from '../../styles/theme';
 import { AppText, Button, Tap } from '../common';
 import type { LiveProps } from './liveProps';
 
@@ -11,6 +11,7 @@ import type { LiveProps } from './liveProps';
 export function LastPlayRow({ match, controls }: LiveProps): ReactNode {
     const words = useWords();
     const { t } = words;
+    const { zoom } = useAppTheme();
     const play = lastEntered(match);
     const name = play ? namePlay(match, play, words) : t('live.noPlays');
     const offersScorer =
@@ -22,7 +23,7 @@ export function LastPlayRow({ match, controls }: LiveProps): ReactNode {
         </AppText>
     );
     return (
-        <View style={styles.row}>
+        <View style={[styles.row, { height: size.target * zoom }]}>
             {offersScorer ? (
                 <Tap
                     label={scorerLabel}
@@ -53,7 +54,7 @@ export function LastPlayRow({ match, controls }: LiveProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', gap: space.sm, height: size.target },
+    row: { flexDirection: 'row', gap: space.sm },
     name: { flex: 1, justifyContent: 'center' },
     undo: { paddingHorizontal: space.lg },
 });

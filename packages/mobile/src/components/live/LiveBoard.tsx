@@ -49,7 +49,7 @@ export function LiveBoard({ session, match, clock }: ClockedMatch): ReactNode {
                 { paddingTop: top, paddingRight: right, paddingBottom: bottom + metrics.gap, paddingLeft: left },
             ]}
         >
-            <OnBoard>
+            <OnBoard isBig={metrics.isBig}>
                 <LiveHeader {...props} />
                 <View style={styles.board}>{metrics.isWide ? <WideBoard {...props} /> : <PhoneBoard {...props} />}</View>
             </OnBoard>

@@ -7,7 +7,7 @@ import type { ClockState } from '../../state/clockState';
 import { useSettings, useWords } from '../../state/settings';
 import { useStoppedSeconds } from '../../state/ticking';
 import { inkOn } from '../../styles/teamColors';
-import { board, radius, space } from '../../styles/theme';
+import { board, radius, space, useAppTheme } from '../../styles/theme';
 import { PHASE_ICONS } from '../clock/phaseIcons';
 import { AppText, Icon } from '../common';
 
@@ -52,6 +52,7 @@ function endingOf({ chukker, offers }: ClockState, { t }: Words): string | null 
 function Banner({ clock, detail, isInsistent }: PhaseBannerProps & { detail: string | null; isInsistent?: boolean }): ReactNode {
     const words = useWords();
     const isMotionReduced = useReducedMotion();
+    const { zoom } = useAppTheme();
     const { phase } = clock.chukker;
     const fill = isInsistent ? board.red : FILLS[phase];
     const ink = inkOn(fill);
@@ -59,7 +60,12 @@ function Banner({ clock, detail, isInsistent }: PhaseBannerProps & { detail: str
     return (
         <Animated.View
             testID="phase"
-            style={[styles.banner, { backgroundColor: fill }, !isMotionReduced && FADE, !isMotionReduced && isInsistent && THROB]}
+            style={[
+                styles.banner,
+                { minHeight: 42 * zoom, backgroundColor: fill },
+                !isMotionReduced && FADE,
+                !isMotionReduced && isInsistent && THROB,
+            ]}
         >
             <View style={styles.line}>
                 <Icon name={PHASE_ICONS[phase]} size={20} color={ink} />
@@ -108,7 +114,6 @@ const styles = StyleSheet.create({
     banner: {
         flex: 1,
         justifyContent: 'center',
-        minHeight: 42,
         paddingHorizontal: space.sm,
         paddingVertical: 2,
         borderRadius: radius.md,

@@ -13,13 +13,14 @@ export function Scores({ match, metrics }: LiveProps): ReactNode {
         ...SIDES.map((side) => (metrics.goalWidth * 0.9) / figureWidthEm(formatGoals(score[side])))
     );
     return (
-        <View style={{ flexDirection: 'row', gap: metrics.gap }}>
+        <View style={{ flexDirection: 'row', flexGrow: metrics.isWide ? 1 : 0, gap: metrics.gap }}>
             {SIDES.map((side) => (
                 <ScoreTile
                     key={side}
                     team={match.teams[side]}
                     goals={score[side]}
                     figureSize={size}
+                    hasLongNames={SIDES.some((either) => match.teams[either].name.length > 18)}
                     testID={`score-${side.toLowerCase()}`}
                 />
             ))}

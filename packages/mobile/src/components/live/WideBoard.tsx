@@ -22,11 +22,7 @@ export function WideBoard(props: LiveProps): ReactNode {
                 <OfferSlot {...props} />
             </View>
             <View style={[styles.right, { gap }]}>
-                {metrics.scoreSize !== null && (
-                    <View style={styles.scores}>
-                        <Scores {...props} />
-                    </View>
-                )}
+                <Scores {...props} />
                 <ControlPad {...props} />
             </View>
         </View>
@@ -36,5 +32,4 @@ export function WideBoard(props: LiveProps): ReactNode {
 const styles = StyleSheet.create({
     board: { flex: 1, flexDirection: 'row', gap: BOARD_MARGIN },
     right: { flex: 1, justifyContent: 'flex-end' },
-    scores: { flex: 1, justifyContent: 'center' },
 });

@@ -3,6 +3,8 @@ import type { Size } from '../../hooks/useMeasure';
 export interface BoardMetrics {
     /** Two columns: on a tablet, or a phone on its side. */
     readonly isWide: boolean;
+    /** A tablet on its side, where the words grow with the figures. */
+    readonly isBig: boolean;
     /** The width that the clock has. */
     readonly faceWidth: number;
     readonly gap: number;
@@ -24,7 +26,7 @@ export function boardMetrics({ width, height }: Size): BoardMetrics {
     const gap = height < 640 ? 6 : 10;
     const faceWidth = isWide ? Math.round((inner - BOARD_MARGIN) * 0.54) : inner;
     const goalWidth = ((isWide ? inner - BOARD_MARGIN - faceWidth : inner) - gap) / 2;
-    const shared = { isWide, faceWidth, gap, goalWidth };
+    const shared = { isWide, isBig: width >= 1000 && height >= 700, faceWidth, gap, goalWidth };
     if (!isWide) {
         const hasTiles = height >= 740;
         return {
@@ -38,7 +40,7 @@ export function boardMetrics({ width, height }: Size): BoardMetrics {
     return {
         ...shared,
         goalHeight: between(100, height * 0.24, 280),
-        mainHeight: between(64, height * 0.13, 120),
-        scoreSize: between(80, Math.min(goalWidth * 0.85, height * 0.5 - 170), 280),
+        mainHeight: between(84, height * 0.13, 120),
+        scoreSize: between(80, Math.min(goalWidth * 1.2, height * 0.5 - 190), 280),
     };
 }

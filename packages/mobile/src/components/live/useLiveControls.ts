@@ -1,4 +1,14 @@
-import { lastEntered, restorationOf, stampAt, type Command, type Match, type RestorePlays, type Side } from '@campana/rules';
+import {
+    compareStamps,
+    lastEntered,
+    restorationOf,
+    stampAt,
+    type Command,
+    type Match,
+    type Play,
+    type RestorePlays,
+    type Side,
+} from '@campana/rules';
 import { useCallback, useState } from 'react';
 import { namePlay } from '../../i18n/describePlay';
 import { useCore } from '../../state/core';
@@ -40,7 +50,9 @@ export function useLiveControls(session: MatchSession, match: Match): LiveContro
     const [sheet, showSheet] = useState<LiveSheet | null>(null);
     const [undone, setUndone] = useState<readonly Undone[]>([]);
     const redoable = undone.length > 0 && undone.at(-1)?.position === positionOf(match) ? undone : [];
-    const latest = redoable.at(-1);
+    // After a correction or a close, the play's time may no longer have been played.
+    const isStillPlayed = (play: Play): boolean => play.manual || compareStamps(play, stampAt(match, timekeeper.now())) <= 0;
+    const latest = redoable.slice(-1).find(({ restoration }) => restoration.plays.every(isStillPlayed));
 
     const logGoal = useCallback(
         (side: Side) => {

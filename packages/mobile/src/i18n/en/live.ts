@@ -1,6 +1,6 @@
 export const live = {
     title: 'Chukker %{number} of %{count}',
-    endTitle: 'End of chukker %{number}',
+    endTitle: 'End of chukker\u00a0%{number}',
     phase: { notStarted: 'Ready', running: 'Running', paused: 'Paused', grace: 'Grace', ended: 'Ended' },
     banner: {
         closedAt: 'closed at %{time}',

@@ -2,7 +2,7 @@ import type { live as english } from '../en/live';
 
 export const live: typeof english = {
     title: 'Chukker %{number} de %{count}',
-    endTitle: 'Fin del chukker %{number}',
+    endTitle: 'Fin del chukker\u00a0%{number}',
     phase: { notStarted: 'Listo', running: 'En juego', paused: 'En pausa', grace: 'Tiempo adicional', ended: 'Terminado' },
     banner: {
         closedAt: 'cerrado en %{time}',
