@@ -38,6 +38,7 @@ test('the PDF holds the score, line-ups with handicaps, officials, progression, 
 
 test('offline, a full match is completed and its image shared', async ({ app, context }) => {
     await app.open();
+    await app.page.waitForLoadState('networkidle');
     await context.setOffline(true);
     await app.setUpMatch({ chukkers: 2, minutes: 1 });
     await app.tap('Start');

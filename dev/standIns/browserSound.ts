@@ -9,5 +9,8 @@ export function createBrowserSound(): Sound {
     window.addEventListener('unhandledrejection', (event) => {
         if (event.reason instanceof DOMException && event.reason.message.includes('play()')) event.preventDefault();
     });
-    return createExpoSound();
+    const sound = createExpoSound();
+    // A browser downloads the files that a phone has bundled. Loading them once at start-up keeps them available offline.
+    sound.prepare();
+    return { ...sound, release: () => undefined };
 }

@@ -8,7 +8,7 @@ export const test = base.extend<{ app: App }>({
         const app = new App(page);
         const faults: string[] = [];
         page.on('pageerror', (error) => faults.push(String(error)));
-        page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+        page.on('console', (message) => message.type() === 'error' && faults.push(`${message.text()} (${message.location().url})`));
         page.on('request', (request) => {
             const url = request.url();
             if (!url.startsWith(baseURL!) && !/^(data|blob):/.test(url)) faults.push(`Requested ${url}`);
