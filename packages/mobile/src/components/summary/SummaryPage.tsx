@@ -6,11 +6,11 @@ import { useWords } from '../../state/settings';
 import { board, radius, size, space } from '../../styles/theme';
 import { Button, Columns, OnBoard, Screen } from '../common';
 import { ResultBoard } from '../record/ResultBoard';
+import { ProgressionCard } from '../score/ProgressionCard';
 import { MatchLinks } from '../shell/MatchLinks';
 import type { MatchProps } from '../shell/withMatch';
 import { AwardCard } from './AwardCard';
 import { ObservationsCard } from './ObservationsCard';
-import { ProgressionCard } from './ProgressionCard';
 import { ShareButtons } from './ShareButtons';
 import { SummaryMenu } from './SummaryMenu';
 import { UndoGoldenGoal } from './UndoGoldenGoal';
@@ -60,7 +60,7 @@ export const SummaryPage = memo(function SummaryPage({ session, match }: MatchPr
                         <>
                             {!isScoreFixed && <OnBoard>{score}</OnBoard>}
                             <UndoGoldenGoal session={session} match={match} />
-                            <ProgressionCard match={match} />
+                            <ProgressionCard match={match} testID="progression" />
                         </>
                     )
                 }

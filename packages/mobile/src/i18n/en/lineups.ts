@@ -22,5 +22,4 @@ export const lineups = {
         handicapWithoutName: 'Add a name to keep this handicap, or clear it.',
         nameRepeated: 'This team already has that name. Tell them apart, for example with “(h)” after the son’s.',
     },
-    leave: { title: 'Leave without saving?', message: 'Some changes to the line-ups have not been saved.', discard: 'Discard' },
 };

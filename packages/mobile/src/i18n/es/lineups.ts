@@ -24,5 +24,4 @@ export const lineups: typeof english = {
         handicapWithoutName: 'Agrega un nombre para conservar este hándicap, o bórralo.',
         nameRepeated: 'Este equipo ya tiene ese nombre. Distínguelos, por ejemplo con «(h)» tras el del hijo.',
     },
-    leave: { title: '¿Salir sin guardar?', message: 'Hay cambios en las formaciones que no se guardaron.', discard: 'Descartar' },
 };
