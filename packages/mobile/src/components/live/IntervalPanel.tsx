@@ -1,4 +1,4 @@
-import { formatSeconds, type Chukker, type Match } from '@campana/rules';
+import { formatSeconds, progressionText, type Chukker, type Match } from '@campana/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ClockState } from '../../state/clockState';
@@ -9,7 +9,8 @@ import { AppText, Card, OnBoard } from '../common';
 import { BAND_HEIGHT } from '../score/ProgressionBand';
 import { ProgressionTable } from '../score/ProgressionTable';
 
-const SMALLEST_COUNTDOWN = 28;
+const MIN_COUNTDOWN_HEIGHT = 28;
+const PROGRESSION_TEXT_HEIGHT = 42;
 
 interface CountdownProps {
     chukker: Chukker;
@@ -53,11 +54,11 @@ export function IntervalPanel({ match, clock, width, height }: IntervalPanelProp
     const paddingVertical = height > BAND_HEIGHT + 100 ? space.md : 2;
     const tableHeight = BAND_HEIGHT * zoom + 2 * paddingVertical + 2;
     const hasTable = height >= tableHeight;
-    const spare = hasTable ? height - tableHeight : height;
+    const countdownHeight = height - (hasTable ? tableHeight : PROGRESSION_TEXT_HEIGHT);
     const isPlayToCome = clock.offers.startNextChukker || clock.offers.addExtraChukker;
     return (
         <View style={styles.panel}>
-            {hasTable && (
+            {hasTable ? (
                 <Card style={[styles.card, { height: tableHeight }]}>
                     <OnBoard>
                         <View style={{ width: tableWidth / zoom, transform: [{ scale: zoom }] }}>
@@ -65,9 +66,15 @@ export function IntervalPanel({ match, clock, width, height }: IntervalPanelProp
                         </View>
                     </OnBoard>
                 </Card>
+            ) : (
+                <View style={styles.progressionText}>
+                    <AppText variant="bodyStrong" fittedSize={16} numberOfLines={2} centered>
+                        {progressionText(match)}
+                    </AppText>
+                </View>
             )}
-            {isPlayToCome && match.intervalSeconds > 0 && spare >= SMALLEST_COUNTDOWN && (
-                <Countdown chukker={clock.chukker} intervalSeconds={match.intervalSeconds} width={width} height={spare} />
+            {isPlayToCome && match.intervalSeconds > 0 && countdownHeight >= MIN_COUNTDOWN_HEIGHT && (
+                <Countdown chukker={clock.chukker} intervalSeconds={match.intervalSeconds} width={width} height={countdownHeight} />
             )}
         </View>
     );
@@ -76,6 +83,7 @@ export function IntervalPanel({ match, clock, width, height }: IntervalPanelProp
 const styles = StyleSheet.create({
     panel: { flex: 1 },
     card: { alignItems: 'center', justifyContent: 'center', padding: 0 },
+    progressionText: { height: PROGRESSION_TEXT_HEIGHT, justifyContent: 'center' },
     countdown: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.md },
     label: { flexShrink: 1, textAlign: 'right' },
 });

@@ -40,7 +40,7 @@ export function useNotice({ session, clock, controls }: LiveProps): NoticeProps 
     return sound
         ? {
               message: t('live.sound.warning'),
-              action: { label: t('live.sound.test'), icon: 'bell-ring', onPress: () => timekeeper.ring('firstBell') },
+              action: { label: t('live.sound.test'), onPress: () => timekeeper.ring('firstBell') },
           }
         : {
               message: t('live.sound.isOff'),

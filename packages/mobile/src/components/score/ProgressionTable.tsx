@@ -6,7 +6,7 @@ import { space } from '../../styles/theme';
 import { TeamLabel } from '../common';
 import { ProgressionBand } from './ProgressionBand';
 import { progressionColumns } from './progressionColumns';
-import { progressionLayout } from './progressionLayout';
+import { computeProgressionLayout } from './progressionLayout';
 
 interface ProgressionTableProps {
     match: Match;
@@ -20,7 +20,7 @@ interface ProgressionTableProps {
 /** Each chukker's goals, and the running score in the colour of the team that led. */
 export function ProgressionTable({ match, width, compact, testID }: ProgressionTableProps): ReactNode {
     const columns = progressionColumns(match, useWords());
-    const layout = progressionLayout(columns, width);
+    const layout = computeProgressionLayout(columns, width, compact ? 'truncate' : 'wrap');
     const size = layout.columnsPerBand;
     const reached = columns.filter((column) => column.running !== '').length;
     const starts = compact ? [Math.max(0, reached - size)] : columns.flatMap((_, index) => (index % size === 0 ? [index] : []));

@@ -9,13 +9,13 @@ interface ScoreTileProps {
     team: Team;
     goals: number;
     figureSize: number;
-    /** Gives the name two smaller lines. Set on both tiles, so that their bands stay level. */
-    hasLongNames?: boolean;
+    /** Lines reserved for the name. Both tiles get the same value, so that their bands have equal height. */
+    nameLineCount: number;
     testID?: string;
 }
 
 /** A team's score on the board: chalk on navy whatever the shirt, under its name in its colour. */
-export const ScoreTile = memo(function ScoreTile({ team, goals, figureSize, hasLongNames, testID }: ScoreTileProps): ReactNode {
+export const ScoreTile = memo(function ScoreTile({ team, goals, figureSize, nameLineCount, testID }: ScoreTileProps): ReactNode {
     const { zoom } = useAppTheme();
     const edge = edgeOn(team.colorHex, board.navy);
     return (
@@ -28,13 +28,13 @@ export const ScoreTile = memo(function ScoreTile({ team, goals, figureSize, hasL
             <View
                 style={[
                     styles.band,
-                    { minHeight: (hasLongNames ? 42 : 34) * zoom, backgroundColor: team.colorHex, borderColor: edge },
+                    { minHeight: Math.max(34, 18 * nameLineCount + 6) * zoom, backgroundColor: team.colorHex, borderColor: edge },
                 ]}
             >
                 <AppText
-                    variant={hasLongNames ? 'smallStrong' : 'bodyStrong'}
+                    variant={nameLineCount > 1 ? 'smallStrong' : 'bodyStrong'}
                     color={inkOn(team.colorHex)}
-                    numberOfLines={2}
+                    numberOfLines={nameLineCount + 1}
                     centered
                 >
                     {team.name}

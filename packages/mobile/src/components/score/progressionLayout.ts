@@ -3,10 +3,10 @@ import type { ProgressionColumn } from './progressionColumns';
 
 export const CHIP_TEXT = 15;
 export const TOTAL_WIDTH = 38;
-export const SWATCH_WIDTH = 18;
-const NARROWEST_NAMES = 92;
+const SWATCH_WIDTH = 18;
+const MIN_NAMES_WIDTH = 92;
 const CHIP_MARGINS = 7;
-const WIDEST_COLUMN = 52;
+const MAX_COLUMN_WIDTH = 52;
 
 export interface ProgressionLayout {
     /** False where the names go above the table, to leave its width to the chukkers. */
@@ -15,21 +15,28 @@ export interface ProgressionLayout {
     readonly columnsPerBand: number;
 }
 
-/** Fits the columns into a width without shrinking their text: first the names move out, then the table wraps into bands. */
-export function progressionLayout(columns: readonly ProgressionColumn[], width: number): ProgressionLayout {
-    const count = Math.max(1, columns.length);
-    const longestEm = Math.max(figureWidthEm('0–0'), ...columns.map(({ running }) => figureWidthEm(running)));
-    const narrowest = longestEm * CHIP_TEXT + CHIP_MARGINS;
-    const spare = width - TOTAL_WIDTH - NARROWEST_NAMES - count * narrowest;
-    if (spare >= 0) {
-        return {
-            hasNamesInRows: true,
-            columnsPerBand: count,
-            columnWidth: Math.max(narrowest, Math.min(WIDEST_COLUMN, narrowest + spare / 2 / count)),
-        };
+/**
+ * Fits `columns` into `width` without shrinking their text. The names move out of the rows first. Remaining overflow
+ * either wraps into bands of equal length, or is truncated to one band that is as long as `width` allows.
+ */
+export function computeProgressionLayout(
+    columns: readonly ProgressionColumn[],
+    width: number,
+    overflow: 'wrap' | 'truncate'
+): ProgressionLayout {
+    const columnCount = Math.max(1, columns.length);
+    const maxScoreEm = Math.max(figureWidthEm('0–0'), ...columns.map(({ running }) => figureWidthEm(running)));
+    const minColumnWidth = maxScoreEm * CHIP_TEXT + CHIP_MARGINS;
+
+    const spareWidth = width - TOTAL_WIDTH - MIN_NAMES_WIDTH - columnCount * minColumnWidth;
+    if (spareWidth >= 0) {
+        const columnWidth = Math.max(minColumnWidth, Math.min(MAX_COLUMN_WIDTH, minColumnWidth + spareWidth / 2 / columnCount));
+        return { hasNamesInRows: true, columnsPerBand: columnCount, columnWidth };
     }
-    const room = width - TOTAL_WIDTH - SWATCH_WIDTH;
-    const bands = Math.ceil(count / Math.max(1, Math.floor(room / narrowest)));
-    const columnsPerBand = Math.ceil(count / bands);
-    return { hasNamesInRows: false, columnsPerBand, columnWidth: room / columnsPerBand };
+
+    const availableWidth = width - TOTAL_WIDTH - SWATCH_WIDTH;
+    const maxColumnsPerBand = Math.min(columnCount, Math.max(1, Math.floor(availableWidth / minColumnWidth)));
+    const bandCount = Math.ceil(columnCount / maxColumnsPerBand);
+    const columnsPerBand = overflow === 'wrap' ? Math.ceil(columnCount / bandCount) : maxColumnsPerBand;
+    return { hasNamesInRows: false, columnsPerBand, columnWidth: availableWidth / columnsPerBand };
 }

@@ -21,7 +21,7 @@ export const live = {
     start: 'Start',
     pause: 'Pause',
     startChukker: 'Start chukker %{number}',
-    extraChukker: 'Extra chukker (golden goal)',
+    extraChukker: 'Extra chukker (golden\u00a0goal)',
     endAsDraw: 'End as draw',
     finishMatch: 'Finish match',
     closeNow: 'Close now',
