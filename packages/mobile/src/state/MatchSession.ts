@@ -17,6 +17,8 @@ export class MatchSession {
 
     private readonly store: MatchStore;
     private readonly writes = new Mutex();
+    /** For each pending commit, the match to restore if its write fails. */
+    private readonly rollbackTargets = new Set<{ match: Match }>();
     private rollbacks = 0;
 
     constructor(store: MatchStore, match: Match) {
@@ -27,16 +29,22 @@ export class MatchSession {
     }
 
     /** Takes a user's change. If it cannot be saved it is taken back, with any change made on top of it. */
-    commit(match: Match): Promise<boolean> {
-        const before = this.accepted.get();
-        return this.write(match, () => {
+    async commit(match: Match): Promise<boolean> {
+        const rollbackTarget = { match: this.accepted.get() };
+        this.rollbackTargets.add(rollbackTarget);
+        const isSaved = await this.write(match, () => {
             this.rollbacks += 1;
-            this.accepted.set(before);
+            this.accepted.set(rollbackTarget.match);
+            this.isBehind.set(rollbackTarget.match !== this.saved.get());
         });
+        this.rollbackTargets.delete(rollbackTarget);
+        return isSaved;
     }
 
-    /** Takes a change that time itself made. It stands even if it cannot be saved, and goes out with the next write. */
-    keepUp(match: Match): void {
+    /** Applies a change caused by time, such as a bell. It survives a failed write or a rollback, and the next call retries it. */
+    applyTimeChange(update: (match: Match) => Match): void {
+        for (const target of this.rollbackTargets) target.match = update(target.match);
+        const match = update(this.accepted.get());
         const isRetryDue = this.isBehind.get() && !this.writes.isLocked();
         if (match !== this.accepted.get() || isRetryDue) void this.write(match, () => this.isBehind.set(true));
     }

@@ -10,6 +10,7 @@ import {
     toneOfChange,
     type Command,
     type CommandContext,
+    type Match,
     type Tone,
     type Verdict,
 } from '@campana/rules';
@@ -20,6 +21,8 @@ import { JumpDetector } from './JumpDetector';
 import type { MatchLibrary } from './MatchLibrary';
 import type { MatchSession } from './MatchSession';
 import { Signal } from './signal';
+
+const WRITE_RETRY_MS = 1000;
 
 export type RunResult =
     Verdict | { readonly ok: false; readonly unsaved: true } | { readonly ok: false; readonly rival: MatchSession };
@@ -68,15 +71,18 @@ export class Timekeeper {
         const { now, jumpMs } = this.time.take();
         const since = this.isAwake ? this.heardUntil + jumpMs : now;
         this.heardUntil = Math.max(since, now);
+        const applyJump = (match: Match): Match => (jumpMs === 0 ? match : shiftDeviceTime(match, jumpMs));
         for (const session of this.library.sessions.get()) {
-            const before = jumpMs === 0 ? session.accepted.get() : shiftDeviceTime(session.accepted.get(), jumpMs);
+            const before = applyJump(session.accepted.get());
             const tone = toneDue(before, this.settings.get().beepSeconds, since, now);
             if (tone) this.ring(tone);
-            const after = catchUp(before, now);
+            session.applyTimeChange((match) => catchUp(applyJump(match), now));
+            const after = session.accepted.get();
             if (after.plays !== before.plays) {
                 session.missedBell.set(tone && tone !== 'beep' ? null : (after.plays.findLast(isBell) ?? null));
             }
-            session.keepUp(after);
+            // The outcome of a pending write decides whether a retry is scheduled.
+            if (after !== session.saved.get()) void session.idle().then(() => this.schedule());
         }
         this.schedule();
         return now;
@@ -126,8 +132,10 @@ export class Timekeeper {
         clearTimeout(this.timer);
         const session = this.running() ?? this.library.opened(this.active.get()?.id ?? '');
         this.active.set(session && isInProgress(session.accepted.get()) ? session : null);
-        if (!session || !this.isAwake) return;
-        const [next] = cuesAfter(session.accepted.get(), this.settings.get().beepSeconds, this.heardUntil);
-        if (next) this.timer = setTimeout(() => this.tick(), next.dueAt - this.now());
+        if (!this.isAwake) return;
+        const [nextCue] = session ? cuesAfter(session.accepted.get(), this.settings.get().beepSeconds, this.heardUntil) : [];
+        const isRetryDue = this.library.sessions.get().some(({ isBehind }) => isBehind.get());
+        const delayMs = Math.min(nextCue ? nextCue.dueAt - this.now() : Infinity, isRetryDue ? WRITE_RETRY_MS : Infinity);
+        if (delayMs !== Infinity) this.timer = setTimeout(() => this.tick(), delayMs);
     }
 }
