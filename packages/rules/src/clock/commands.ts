@@ -80,13 +80,15 @@ export function moveFinalBell(match: Match, to: Stamp, now: number): Verdict {
 
 /** Keeps the clock, and the pause or interval, where they were when the device's time jumps by `byMs`. */
 export function shiftDeviceTime(match: Match, byMs: number): Match {
-    const chukker = currentChukker(match);
-    if (!chukker || chukker.phase === 'notStarted' || match.status === 'finished') return match;
+    if (match.status === 'finished' || match.chukkers.every(({ phase }) => phase === 'notStarted')) return match;
     // A jump measured against a monotonic clock has fractions, and times are whole milliseconds.
-    const shifted = (at: number | null): number | null => (at === null ? null : at + Math.round(byMs));
-    return changeChukker(match, {
-        runStartedAt: shifted(chukker.runStartedAt),
-        graceStartedAt: shifted(chukker.graceStartedAt),
-        stoppedAt: shifted(chukker.stoppedAt),
-    });
+    const shiftTimestamp = (timestamp: number | null): number | null => (timestamp === null ? null : timestamp + Math.round(byMs));
+    // Earlier chukkers shift too, because `takeBackStart` makes the previous one current again.
+    const chukkers = match.chukkers.map((chukker) => ({
+        ...chukker,
+        runStartedAt: shiftTimestamp(chukker.runStartedAt),
+        graceStartedAt: shiftTimestamp(chukker.graceStartedAt),
+        stoppedAt: shiftTimestamp(chukker.stoppedAt),
+    }));
+    return { ...match, chukkers };
 }

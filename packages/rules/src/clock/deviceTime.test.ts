@@ -13,6 +13,11 @@ describe.each([3_600_000, -3_600_000, 5000.4])("the device's time jumping by %f 
         expect(driver.goal('A').wait(40).timeline).toEqual(['goal 20', 'bell1 60']);
     });
 
+    test('does not move the interval that taking back a start returns to', () => {
+        const driver = jump(shortMatch().playChukker().wait(20).startChukker(), byMs).do({ type: 'takeBackStart' });
+        expect(readStoppage(driver.chukker, driver.now).seconds).toBe(20);
+    });
+
     test('does not move an interval', () => {
         const { chukker, now } = jump(shortMatch().playChukker().wait(15), byMs);
         expect(readStoppage(chukker, now).seconds).toBe(15);
