@@ -1,5 +1,6 @@
-import type { Match } from '@campana/rules';
+import { shiftDeviceTime, type Match } from '@campana/rules';
 import { expect, type Page } from '@playwright/test';
+import { THROW_IN_AT, type MatchDriver } from '../../packages/rules/test/matchDriver';
 
 interface Setup {
     chukkers?: number;
@@ -31,6 +32,12 @@ export class App {
         await this.ready();
     }
 
+    /** Seeds each driver's match with its clock where the driver left it, and opens Live for the first. */
+    openLive(driver: MatchDriver, ...otherDrivers: MatchDriver[]) {
+        const matches = [driver, ...otherDrivers].map(({ match, now }) => shiftDeviceTime(match, THROW_IN_AT - now));
+        return this.open(`/match/${driver.match.id}/live`, matches);
+    }
+
     /** Closes the app for a while, and opens it where it was. */
     async killFor(seconds: number) {
         const url = this.page.url();
@@ -48,6 +55,12 @@ export class App {
     /** Lets time pass in one step, as for a phone that was busy: quicker, but cues on the way are dropped. */
     skip(seconds: number) {
         return this.page.clock.fastForward(Math.round(seconds * 1000));
+    }
+
+    /** Changes `Date.now()` as a user setting the device time would. Timers and `performance.now()` are unaffected. */
+    async changeDeviceTime(offsetSeconds: number) {
+        const now = await this.page.evaluate(() => Date.now());
+        await this.page.clock.setSystemTime(now + offsetSeconds * 1000);
     }
 
     /** Screens underneath the open one stay in the page, so only what is visible counts. */
@@ -100,6 +113,10 @@ export class App {
 
     expectClock(reading: string) {
         return expect(this.id('clock')).toHaveText(reading);
+    }
+
+    expectSounds(expected: string[]) {
+        return expect.poll(() => this.sounds).toEqual(expected);
     }
 
     private ready() {

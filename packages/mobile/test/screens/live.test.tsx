@@ -34,3 +34,17 @@ test('a goal that cannot be saved leaves the score alone, and keeps its time on 
     expect((await store.load(match.id))?.plays).toMatchObject([{ type: 'goal', clockMs: 5000 }]);
     expect(screen.queryByText(/Could not save/)).toBeNull();
 });
+
+test('a tick re-renders the clock face only', async () => {
+    const getHostElements = (root) => root.findAll(({ type }) => typeof type === 'string');
+    await openLive();
+    await tap('Start');
+    await wait(5);
+    // A re-rendered element receives a new props object.
+    const previousProps = new Set(getHostElements(screen.root).map(({ props }) => props));
+    await wait(1);
+    const renderedElements = getHostElements(screen.root).filter(({ props }) => !previousProps.has(props));
+    const getLabel = ({ type, props }) => props.testID ?? props.role ?? type;
+    expect(screen.getByTestId('clock')).toHaveTextContent('0:54');
+    expect(renderedElements.map(getLabel)).toEqual(getHostElements(screen.getByRole('timer')).map(getLabel));
+});
