@@ -1,4 +1,4 @@
-import type { Match, Play } from '@campana/rules';
+import { isClockRunning, type Match, type Play } from '@campana/rules';
 import { Mutex } from 'async-mutex';
 import type { MatchStore } from '../db/store';
 import { Signal } from './signal';
@@ -47,6 +47,11 @@ export class MatchSession {
         const match = update(this.accepted.get());
         const isRetryDue = this.isBehind.get() && !this.writes.isLocked();
         if (match !== this.accepted.get() || isRetryDue) void this.write(match, () => this.isBehind.set(true));
+    }
+
+    /** True while the failure of a pending commit would restore a running clock. */
+    canRollBackToRunning(): boolean {
+        return [...this.rollbackTargets].some(({ match }) => isClockRunning(match));
     }
 
     idle(): Promise<void> {

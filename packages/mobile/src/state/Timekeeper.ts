@@ -103,6 +103,11 @@ export class Timekeeper {
         if (!verdict.ok) return verdict;
         const rival = this.running();
         if (rival && rival !== session && isClockRunning(verdict.match)) return { ok: false, rival };
+        const pendingRival = this.library.sessions.get().find((other) => other !== session && other.canRollBackToRunning());
+        if (pendingRival && isClockRunning(verdict.match)) {
+            await pendingRival.idle();
+            return this.run(session, commands);
+        }
 
         const tone = toneOfChange(session.accepted.get(), verdict.match);
         if (tone) this.ring(tone);

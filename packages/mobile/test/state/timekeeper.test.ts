@@ -111,6 +111,14 @@ describe('a second match', () => {
         expect(await timekeeper.run(await addSession('second'), [{ type: 'start' }])).toEqual({ ok: false, rival: session });
     });
 
+    test('cannot start when a pending pause of the first is rolled back', async () => {
+        const { store, timekeeper, session, addSession } = await createRunningEngine();
+        const secondSession = await addSession('second');
+        jest.spyOn(store, 'save').mockRejectedValueOnce(new Error('disk I/O error'));
+        void timekeeper.run(session, [{ type: 'pause' }]);
+        expect(await timekeeper.run(secondSession, [{ type: 'start' }])).toEqual({ ok: false, rival: session });
+    });
+
     test('accepts a command that starts no clock', async () => {
         const { timekeeper, session, addSession } = await createRunningEngine();
         expect(await timekeeper.run(await addSession('second'), [buildGoalCommand(0)])).toMatchObject({ ok: true });
