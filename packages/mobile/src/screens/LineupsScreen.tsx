@@ -3,6 +3,7 @@ import { dequal } from 'dequal';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppText, Button, Columns, IconButton, InlineError, Screen } from '../components/common';
+import { HandicapStartRow } from '../components/handicap/HandicapStartRow';
 import { LeaveGuard } from '../components/lineups/LeaveGuard';
 import { hasUnstorableText } from '../components/lineups/lineupProblems';
 import { lineupsOf, playersOf, type LineupValues } from '../components/lineups/lineupValues';
@@ -65,6 +66,7 @@ export const LineupsScreen = withMatch(function Lineups({ session, match }) {
             }
             footer={
                 <>
+                    {match.format === 'handicap' && <HandicapStartRow session={session} match={match} />}
                     <InlineError message={failure?.message} />
                     <Button
                         kind={isSetup ? 'accent' : 'primary'}

@@ -1,4 +1,4 @@
-import { hasFullLineups, hasPlayBegun, setupOf } from '@campana/rules';
+import { hasFullLineups, hasPlayBegun, setupOf, type Command, type Match, type MatchSetup } from '@campana/rules';
 import { router } from 'expo-router';
 import { MissingPlayers } from '../components/setup/MissingPlayers';
 import { SetupForm } from '../components/setup/SetupForm';
@@ -16,6 +16,12 @@ export const MatchDetailsScreen = withMatch(function MatchDetails({ session, mat
         clearFailure();
         router.push(matchHref(match.id, 'lineups'));
     };
+    const saveSetup = (setup: MatchSetup): Promise<Match | null> => {
+        const edit: Command = { type: 'editSetup', setup };
+        const switchesToHandicap = match.format === 'open' && setup.format === 'handicap';
+        // Once play has begun the start is frozen, so the switch has to request it from the line-ups.
+        return switchesToHandicap ? run(edit, { type: 'setHandicapStart', start: null }) : run(edit);
+    };
     return (
         <SetupForm
             title={t('common.screens.details')}
@@ -25,7 +31,7 @@ export const MatchDetailsScreen = withMatch(function MatchDetails({ session, mat
             proNotice={lacksPlayers && <MissingPlayers match={match} onComplete={openLineups} />}
             action={{ label: t('common.save'), icon: 'check' }}
             error={failure?.message}
-            save={(setup) => run({ type: 'editSetup', setup })}
+            save={saveSetup}
             onSaved={(saved) => goBack(homeHref(saved))}
         />
     );

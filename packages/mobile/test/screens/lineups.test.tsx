@@ -114,3 +114,46 @@ test('leaving set-up asks first if what was typed could not be saved', async () 
     await tap('Back');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+describe('the handicap start', () => {
+    const createHandicapMatch = () => new MatchDriver({ format: 'handicap' });
+    const handicaps = { A: [1, 1, 7, 7], B: [1, 7, 9, 4] };
+
+    async function typeStart(text: string) {
+        await tap('Handicap start', 'Tres Lagunas');
+        fireEvent.changeText(screen.getByTestId('handicap-start-goals'), text);
+        await wait();
+    }
+
+    test('follows the handicaps as they are typed', async () => {
+        await openLineups(createHandicapMatch().withLineups(handicaps).match);
+        await type({ 'a-1-handicap': '5' });
+        expect(screen.getByText('Los Aromos starts with 1 goal')).toBeOnTheScreen();
+    });
+
+    test.each(['1,5', '1.5', ' 1½ '])('can be typed as "%s" without line-ups', async (text) => {
+        const { stored } = await openLineups(createHandicapMatch().match);
+        await typeStart(text);
+        await tap('Save');
+        expect((await stored()).handicapStart).toEqual({ A: 0, B: 1.5 });
+    });
+
+    test('refuses a fraction other than a half', async () => {
+        await openLineups(createHandicapMatch().match);
+        await typeStart('1.3');
+        expect(screen.getByText(/whole or half/)).toBeOnTheScreen();
+    });
+
+    test('returns to the computed value after it was overwritten', async () => {
+        const driver = createHandicapMatch().withLineups(handicaps);
+        const { stored } = await openLineups(driver.do({ type: 'setHandicapStart', start: { A: 0, B: 2 } }).match);
+        await tap('Handicap start', /^Use the line-ups/);
+        expect((await stored()).handicapStart).toEqual({ A: 5, B: 0 });
+    });
+
+    test('is requested on Live while it is missing', async () => {
+        await openLineups(createHandicapMatch().match);
+        await tap('Start match', 'Set start', 'Increase: Goals', 'Save');
+        expect(screen.getByTestId('score-a')).toHaveTextContent('½');
+    });
+});

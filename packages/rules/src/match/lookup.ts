@@ -23,3 +23,7 @@ export const isClockRunning = (match: Match): boolean => (currentChukker(match)?
 
 export const hasPlayBegun = (match: Match): boolean =>
     match.plays.length > 0 || match.chukkers.some((chukker) => chukker.phase !== 'notStarted');
+
+/** True for a starter, and for a substitute whom any play names. */
+export const hasPlayed = (match: Match, { id, position }: Player): boolean =>
+    position !== null || match.plays.some((play) => play.playerId === id || play.executorId === id);

@@ -1,4 +1,4 @@
-import { computedStart } from '../score/handicap';
+import { getLineupStart } from '../score/handicap';
 import { NO_GOALS } from '../score/score';
 import { isInRange, LIMITS, RANGES } from './limits';
 import { hasPlayBegun } from './lookup';
@@ -44,8 +44,7 @@ function setupProblem(setup: MatchSetup): RefusalCode | null {
 export function withCurrentStart(match: Match, isFrozen = hasPlayBegun(match)): Match {
     if (match.format === 'open') return { ...match, handicapStart: NO_GOALS, isStartTyped: false };
     if (match.isStartTyped || isFrozen) return match;
-    const lineups = bySide((side) => match.teams[side].players);
-    return { ...match, handicapStart: computedStart(lineups, match.chukkerCount) ?? NO_GOALS };
+    return { ...match, handicapStart: getLineupStart(match) ?? NO_GOALS };
 }
 
 export function createMatch(typed: MatchSetup, { now, newId }: CommandContext): Verdict {

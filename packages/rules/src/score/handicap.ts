@@ -1,5 +1,6 @@
 import { bySide, opponentOf, type BySide } from '../match/sides';
-import { POSITIONS, type Player, type Score } from '../match/types';
+import { POSITIONS, type Match, type Player, type Score } from '../match/types';
+import { hasHandicapStart } from './progression';
 
 type Rated = Pick<Player, 'handicap' | 'position'>;
 
@@ -30,3 +31,11 @@ export function computedStart(lineups: BySide<readonly Rated[]>, chukkerCount: n
         return Number.isInteger(goals) ? goals : Math.floor(goals) + 0.5;
     });
 }
+
+/** The start that the match's current line-ups give, whatever is stored in `handicapStart`. */
+export const getLineupStart = ({ teams, chukkerCount }: Match): Score | null =>
+    computedStart({ A: teams.A.players, B: teams.B.players }, chukkerCount);
+
+/** True for a match on handicap whose start was neither typed nor computed. */
+export const isStartMissing = (match: Match): boolean =>
+    match.format === 'handicap' && !match.isStartTyped && !hasHandicapStart(match) && getLineupStart(match) === null;

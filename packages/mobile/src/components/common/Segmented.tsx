@@ -31,6 +31,7 @@ export function Segmented<T extends string | number>({ label, segments, value, o
         >
             {segments.map((segment) => {
                 const selected = segment.value === value;
+                const background = selected ? colors.primary : colors.surface;
                 return (
                     <Tap
                         key={segment.value}
@@ -38,9 +39,9 @@ export function Segmented<T extends string | number>({ label, segments, value, o
                         testID={segment.testID}
                         selected={selected}
                         onPress={() => onChange(segment.value)}
-                        style={[styles.segment, { backgroundColor: selected ? colors.primary : colors.surface }]}
+                        style={[styles.segment, { backgroundColor: background }]}
                     >
-                        {segment.swatch !== undefined && <Swatch color={segment.swatch} />}
+                        {segment.swatch !== undefined && <Swatch color={segment.swatch} background={background} />}
                         <AppText
                             variant={segments.length > 2 ? 'smallStrong' : 'bodyStrong'}
                             color={selected ? colors.onPrimary : colors.text}

@@ -9,6 +9,7 @@ import { homeHref } from '../../state/navigation';
 import { board } from '../../styles/theme';
 import type { ClockedMatch } from '../clock/ActiveMatch';
 import { OnBoard } from '../common';
+import { HandicapStartSheet } from '../handicap/HandicapStartSheet';
 import { BOARD_MARGIN, boardMetrics } from './boardMetrics';
 import { CorrectionSheet } from './CorrectionSheet';
 import { LiveHeader } from './LiveHeader';
@@ -55,6 +56,9 @@ export function LiveBoard({ session, match, clock }: ClockedMatch): ReactNode {
             </OnBoard>
             {sheet?.kind === 'menu' && <LiveMenu {...props} />}
             {sheet?.kind === 'correction' && <CorrectionSheet {...props} />}
+            {sheet?.kind === 'handicapStart' && (
+                <HandicapStartSheet session={session} match={match} onClose={() => controls.showSheet(null)} />
+            )}
             {goal && <ScorerSheet {...props} goal={goal} />}
         </View>
     );

@@ -16,7 +16,8 @@ import type { MatchSession } from '../../state/MatchSession';
 import { useWords } from '../../state/settings';
 import { useCommands, type Commands } from '../../state/useCommands';
 
-export type LiveSheet = { readonly kind: 'menu' | 'correction' } | { readonly kind: 'scorer'; readonly goalId: string };
+export type LiveSheet =
+    { readonly kind: 'menu' | 'correction' | 'handicapStart' } | { readonly kind: 'scorer'; readonly goalId: string };
 
 interface Undone {
     readonly name: string;

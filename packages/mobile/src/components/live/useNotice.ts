@@ -1,4 +1,4 @@
-import { formatClock } from '@campana/rules';
+import { formatClock, isStartMissing } from '@campana/rules';
 import { useCore } from '../../state/core';
 import { useChangeSettings, useSettings, useWords } from '../../state/settings';
 import { useSignal } from '../../state/signal';
@@ -6,7 +6,7 @@ import type { LiveProps } from './liveProps';
 import type { NoticeProps } from './Notice';
 
 /** The most pressing thing that Live has to tell, if there is one. */
-export function useNotice({ session, clock, controls }: LiveProps): NoticeProps | null {
+export function useNotice({ session, match, clock, controls }: LiveProps): NoticeProps | null {
     const { t } = useWords();
     const { timekeeper } = useCore();
     const { sound } = useSettings();
@@ -36,7 +36,12 @@ export function useNotice({ session, clock, controls }: LiveProps): NoticeProps 
         });
         return { message, onDismiss: () => session.missedBell.set(null) };
     }
-    if (clock.chukker.phase !== 'notStarted') return null;
+    const { phase } = clock.chukker;
+    if ((phase === 'notStarted' || phase === 'ended') && isStartMissing(match)) {
+        const action = { label: t('handicap.set'), onPress: () => controls.showSheet({ kind: 'handicapStart' }) };
+        return { message: t('handicap.missingNotice'), action };
+    }
+    if (phase !== 'notStarted') return null;
     return sound
         ? {
               message: t('live.sound.warning'),

@@ -8,6 +8,7 @@ import { Card, Tap } from '../common';
 import { ColorSheet } from './ColorSheet';
 import { colorName } from './colorText';
 import { ColorTile } from './ColorTile';
+import { FormatPicker } from './FormatPicker';
 import { NameField } from './NameField';
 import { teamName, type SetupValues } from './setupValues';
 import type { TypedPath } from './useReturnKey';
@@ -62,6 +63,7 @@ export function TeamsCard({ next }: { next: TypedPath }): ReactNode {
                 />
                 <ColorField side="B" />
             </View>
+            <FormatPicker />
         </Card>
     );
 }

@@ -1,4 +1,5 @@
 import { common } from './common';
+import { handicap } from './handicap';
 import { lineups } from './lineups';
 import { live } from './live';
 import { matches } from './matches';
@@ -11,4 +12,4 @@ import { setup } from './setup';
 import { stats } from './stats';
 import { summary } from './summary';
 
-export const en = { common, lineups, live, matches, plays, polo, record, refusals, settings, setup, stats, summary };
+export const en = { common, handicap, lineups, live, matches, plays, polo, record, refusals, settings, setup, stats, summary };

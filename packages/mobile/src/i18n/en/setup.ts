@@ -7,6 +7,11 @@ export const setup = {
         missing: '%{team} has no name at %{positions}.',
         complete: 'Complete the line-ups',
     },
+    format: {
+        label: 'Format',
+        open: 'Both teams start at 0.',
+        handicap: 'The team with the lower handicap starts ahead.',
+    },
     teams: {
         title: 'Teams',
         name: 'Team %{side}',

@@ -1,4 +1,5 @@
 import { common } from './common';
+import { handicap } from './handicap';
 import { lineups } from './lineups';
 import { live } from './live';
 import { matches } from './matches';
@@ -12,4 +13,18 @@ import { stats } from './stats';
 import { summary } from './summary';
 import type { en } from '../en';
 
-export const es: typeof en = { common, lineups, live, matches, plays, polo, record, refusals, settings, setup, stats, summary };
+export const es: typeof en = {
+    common,
+    handicap,
+    lineups,
+    live,
+    matches,
+    plays,
+    polo,
+    record,
+    refusals,
+    settings,
+    setup,
+    stats,
+    summary,
+};

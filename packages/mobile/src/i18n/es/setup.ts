@@ -9,6 +9,11 @@ export const setup: typeof english = {
         missing: '%{team} no tiene nombre en %{positions}.',
         complete: 'Completar las formaciones',
     },
+    format: {
+        label: 'Modalidad',
+        open: 'Los dos equipos empiezan en 0.',
+        handicap: 'El equipo de menor hándicap recibe ventaja.',
+    },
     teams: {
         title: 'Equipos',
         name: 'Equipo %{side}',
