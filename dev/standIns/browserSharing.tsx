@@ -1,7 +1,9 @@
-import type { SharedFile, Sharing } from '@campana/mobile/src/services/sharing';
+import type { SharedFile, SharedItem, Sharing } from '@campana/mobile/src/services/sharing';
+import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { captureRef } from 'react-native-view-shot';
-import { BrowserShareSheet } from './BrowserShareSheet';
+import type { SheetContext } from './BrowserShareSheet';
+import { PdfPreview, PicturePreview, TextPreview } from './SharePreviews';
 
 /** A browser makes a PDF only through its print dialog, so here a PDF is the page to print. */
 const pages = new WeakMap<SharedFile, string>();
@@ -12,6 +14,13 @@ function spaceTextAsCanvasDoes(picture: HTMLElement): void {
         style.fontVariantNumeric = 'normal';
         style.textRendering = 'geometricPrecision';
     }
+}
+
+function renderPreview(item: SharedItem, context: SheetContext): ReactNode {
+    if (item.kind === 'text') return <TextPreview {...context} message={item.message} />;
+    const fileName = `${item.name}.${item.kind}`;
+    if (item.kind === 'pdf') return <PdfPreview {...context} fileName={fileName} html={pages.get(item)} />;
+    return <PicturePreview {...context} fileName={fileName} uri={item.uri} />;
 }
 
 export const browserSharing: Sharing = {
@@ -26,7 +35,7 @@ export const browserSharing: Sharing = {
         return file;
     },
 
-    share: (file, words) =>
+    share: (item, words) =>
         new Promise((resolve) => {
             const host = document.body.appendChild(document.createElement('div'));
             const root = createRoot(host);
@@ -35,6 +44,6 @@ export const browserSharing: Sharing = {
                 host.remove();
                 resolve();
             };
-            root.render(<BrowserShareSheet file={file} html={pages.get(file)} words={words} onClose={close} />);
+            root.render(renderPreview(item, { words, onClose: close }));
         }),
 };

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { SharedFile, Sharing } from './sharing';
 
@@ -33,5 +34,10 @@ export const expoSharing: Sharing = {
         return renamed({ kind: 'pdf', name, uri });
     },
 
-    share: ({ kind, uri }, { t }) => shareAsync(uri, { ...TYPES[kind], dialogTitle: t('record.title') }),
+    async share(item, { t }) {
+        const dialogTitle = t('record.title');
+        // expo-sharing accepts file URIs only.
+        if (item.kind === 'text') await Share.share({ message: item.message }, { dialogTitle });
+        else await shareAsync(item.uri, { ...TYPES[item.kind], dialogTitle });
+    },
 };

@@ -15,10 +15,17 @@ export interface SharedFile {
     readonly uri: string;
 }
 
+export interface SharedText {
+    readonly kind: 'text';
+    readonly message: string;
+}
+
+export type SharedItem = SharedFile | SharedText;
+
 export interface Sharing {
     /** The view must be laid out. The picture has its size in the device's pixels. */
     makePicture(view: View, name: string): Promise<SharedFile>;
     makePdf(html: string, paper: Paper, name: string): Promise<SharedFile>;
     /** Opens the share sheet. Cancelling resolves just as sharing does, and it may never settle at all. */
-    share(file: SharedFile, words: Words): Promise<void>;
+    share(item: SharedItem, words: Words): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import type { Match } from '@campana/rules';
 import { router, type Href } from 'expo-router';
 
-export type MatchPage = 'details' | 'lineups' | 'live' | 'plays' | 'stats' | 'summary';
+export type MatchPage = 'details' | 'lineups' | 'live' | 'plays' | 'record' | 'stats' | 'summary';
 
 export const matchHref = (id: string, page: MatchPage): Href => ({ pathname: `/match/[id]/${page}`, params: { id } });
 

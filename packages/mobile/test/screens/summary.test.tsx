@@ -139,3 +139,28 @@ test('the PDF keeps a name as text, and leaves out empty sections', async () => 
     expect(html).not.toContain('<b>A</b>');
     expect(html).not.toMatch(/Line-ups|Observations|Officials|Player of the Match/);
 });
+
+test('the result is shared as text in the layout of a press report', async () => {
+    const match = playPublished(PUBLISHED_MATCHES[1]!).match;
+    const { sharing } = await openSummary({ ...match, officials: ['Helena Voss', '', ''] });
+    await tap('Share as text');
+    const message = [
+        'XI FIP World Championship · 7 January 2027',
+        'Los Aromos 12, Tres Lagunas 9½',
+        'Won by Los Aromos',
+        'Progression: (0-½) 2-1½, 4-3½, 7-4½, 10-4½, 12-9½',
+        '',
+        'Los Aromos: Player A1 2, Player A2 5, Player A3 5, Player A4 3. Team handicap: 15.',
+        'Tres Lagunas: Player B1 2, Player B2 5, Player B3 5, Player B4 2. Team handicap: 14.',
+        '',
+        'Umpire: Helena Voss',
+    ].join('\n');
+    expect(sharing.shared).toEqual([{ kind: 'text', message }]);
+});
+
+test('the preview shows the record with the latest observations', async () => {
+    await openSummary(won);
+    await observe('Soft ground');
+    await tap('Preview the record');
+    expect(screen.getByTestId('record-preview')).toHaveTextContent(/Won by Los Aromos.*Soft ground/);
+});

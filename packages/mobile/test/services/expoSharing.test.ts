@@ -1,6 +1,6 @@
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import type { View } from 'react-native';
+import { Share, type View } from 'react-native';
 import { wordsIn } from '../../src/i18n/words';
 import { paperOf } from '../../src/record/pdf/paper';
 import { expoSharing } from '../../src/services/expoSharing';
@@ -77,4 +77,10 @@ test('PDFs print one after another, also after one that failed', async () => {
     const results = await Promise.allSettled(['a', 'b', 'c'].map((name) => expoSharing.makePdf(name, paperOf('AR'), name)));
     expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled', 'fulfilled']);
     expect(Object.fromEntries(mockFiles)).toEqual({ 'file:///cache/b.pdf': 'b', 'file:///cache/c.pdf': 'c' });
+});
+
+test("text goes through React Native's share sheet", async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+    await expoSharing.share({ kind: 'text', message: 'Los Aromos 9, Tres Lagunas 7' }, wordsIn('en'));
+    expect(share).toHaveBeenCalledWith({ message: 'Los Aromos 9, Tres Lagunas 7' }, expect.anything());
 });

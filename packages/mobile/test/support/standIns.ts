@@ -1,7 +1,7 @@
 import type { Tone } from '@campana/rules';
 import type { Clock } from '../../src/services/clock';
 import type { KeepAwake } from '../../src/services/keepAwake';
-import type { SharedFile, Sharing } from '../../src/services/sharing';
+import type { SharedItem, Sharing } from '../../src/services/sharing';
 import type { Sound } from '../../src/services/sound';
 
 /** Follows Jest's fake timers, and can also be set as a device's time can, or put to sleep. */
@@ -48,8 +48,8 @@ export class CountingKeepAwake implements KeepAwake {
 }
 
 export class RecordingSharing implements Sharing {
-    /** The file of each share sheet that was opened. */
-    readonly shared: SharedFile[] = [];
+    /** The item of each share sheet that was opened. */
+    readonly shared: SharedItem[] = [];
     /** The HTML of each PDF that was made. */
     readonly printed: string[] = [];
 
@@ -60,5 +60,5 @@ export class RecordingSharing implements Sharing {
         return { kind: 'pdf', name, uri: `file:///cache/${name}.pdf` };
     };
 
-    share: Sharing['share'] = async (file) => void this.shared.push(file);
+    share: Sharing['share'] = async (item) => void this.shared.push(item);
 }

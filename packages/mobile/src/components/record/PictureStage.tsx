@@ -4,7 +4,7 @@ import { ThemeProvider } from 'react-native-paper';
 import { PICTURE_PIXELS, PICTURE_WIDTH, TALLEST_PICTURE } from '../../record/pictureSize';
 import { board, lightTheme, type AppTheme } from '../../styles/theme';
 
-const PICTURE_THEME: AppTheme = { ...lightTheme, maxTextScale: 1 };
+export const PICTURE_THEME: AppTheme = { ...lightTheme, maxTextScale: 1 };
 
 interface PictureStageProps extends PropsWithChildren {
     /** The view now has its final size, and can be captured. */

@@ -8,15 +8,15 @@ import { useServices } from '../../services/services';
 import type { SharedFile } from '../../services/sharing';
 import type { MatchSession } from '../../state/MatchSession';
 import { useWords } from '../../state/settings';
+import { useShare } from '../../state/useShare';
 import { space } from '../../styles/theme';
 import { Button, InlineError } from '../common';
 import { StagedRecord, type StagedRecordProps } from '../record/StagedRecord';
-import { useShare } from './useShare';
 
 export function ShareButtons({ session }: { session: MatchSession }): ReactNode {
     const words = useWords();
     const { sharing } = useServices();
-    const { share, making, hasFailed } = useShare();
+    const { share, pendingKind, hasFailed } = useShare();
     const [staged, setStaged] = useState<StagedRecordProps | null>(null);
 
     const savedContent = async (): Promise<RecordContent> => {
@@ -45,14 +45,14 @@ export function ShareButtons({ session }: { session: MatchSession }): ReactNode 
                 <Button
                     icon="image-outline"
                     label={words.t('summary.shareImage')}
-                    busy={making === 'png'}
+                    busy={pendingKind === 'png'}
                     onPress={() => share('png', makePicture)}
                     style={styles.button}
                 />
                 <Button
                     icon="file-document-outline"
                     label={words.t('summary.sharePdf')}
-                    busy={making === 'pdf'}
+                    busy={pendingKind === 'pdf'}
                     onPress={() => share('pdf', makePdf)}
                     style={styles.button}
                 />

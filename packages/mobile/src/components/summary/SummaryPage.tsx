@@ -1,16 +1,18 @@
-import type { Match } from '@campana/rules';
+import { isStartMissing, type Match } from '@campana/rules';
 import { memo, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { resultContent } from '../../record/resultContent';
 import { useWords } from '../../state/settings';
 import { board, radius, size, space } from '../../styles/theme';
-import { Button, Columns, OnBoard, Screen } from '../common';
+import { Button, Card, Columns, OnBoard, Screen } from '../common';
+import { HandicapStartRow } from '../handicap/HandicapStartRow';
 import { ResultBoard } from '../record/ResultBoard';
 import { ProgressionCard } from '../score/ProgressionCard';
 import { MatchLinks } from '../shell/MatchLinks';
 import type { MatchProps } from '../shell/withMatch';
 import { AwardCard } from './AwardCard';
 import { ObservationsCard } from './ObservationsCard';
+import { RecordCard } from './RecordCard';
 import { ShareButtons } from './ShareButtons';
 import { SummaryMenu } from './SummaryMenu';
 import { UndoGoldenGoal } from './UndoGoldenGoal';
@@ -60,6 +62,11 @@ export const SummaryPage = memo(function SummaryPage({ session, match }: MatchPr
                         <>
                             {!isScoreFixed && <OnBoard>{score}</OnBoard>}
                             <UndoGoldenGoal session={session} match={match} />
+                            {isStartMissing(match) && (
+                                <Card>
+                                    <HandicapStartRow session={session} match={match} />
+                                </Card>
+                            )}
                             <ProgressionCard match={match} testID="progression" />
                         </>
                     )
@@ -68,6 +75,7 @@ export const SummaryPage = memo(function SummaryPage({ session, match }: MatchPr
                     <>
                         {!isTyping && <AwardCard session={session} match={match} />}
                         <ObservationsCard session={session} />
+                        {!isTyping && <RecordCard session={session} />}
                     </>
                 }
             />

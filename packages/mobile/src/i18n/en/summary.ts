@@ -16,5 +16,9 @@ export const summary = {
     },
     shareImage: 'Share image',
     sharePdf: 'Share PDF',
+    shareText: 'Share as text',
+    shareTextDetail: 'The result in a few lines, for a chat',
+    progression: 'Progression',
+    preview: { title: 'Record', open: 'Preview the record', zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
     shareFailed: 'Could not create the record, try again',
 };

@@ -18,5 +18,9 @@ export const summary: typeof english = {
     },
     shareImage: 'Compartir imagen',
     sharePdf: 'Compartir PDF',
+    shareText: 'Compartir como texto',
+    shareTextDetail: 'La síntesis en pocas líneas, para un chat',
+    progression: 'Progresión',
+    preview: { title: 'Planilla', open: 'Ver la planilla', zoomIn: 'Acercar', zoomOut: 'Alejar' },
     shareFailed: 'No se pudo crear la planilla, inténtalo de nuevo',
 };
