@@ -5,7 +5,7 @@ const phone = (platform) => ({
     preset: `jest-expo/${platform}`,
     rootDir: 'packages/mobile',
     testMatch: ['**/*.test.ts?(x)'],
-    testPathIgnorePatterns: ['/node_modules/', '/test/db/', '/test/state/'],
+    testPathIgnorePatterns: ['/node_modules/', '/test/db/', '/test/layout/', '/test/state/'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|standard-navigation|@shopify/flash-list|uuid))'],
 });
@@ -18,6 +18,7 @@ module.exports = {
             testMatch: [
                 '<rootDir>/packages/rules/**/*.test.ts',
                 '<rootDir>/packages/mobile/test/db/**/*.test.ts',
+                '<rootDir>/packages/mobile/test/layout/**/*.test.ts',
                 '<rootDir>/packages/mobile/test/state/**/*.test.ts',
                 '<rootDir>/scripts/**/*.test.ts',
             ],

@@ -15,6 +15,22 @@ export async function sharedPicture(app: App) {
     return PNG.sync.read(Buffer.from(base64!, 'base64'));
 }
 
+/** Taps Share image, and returns the text of the view that is staged for the capture. */
+export async function getStagedPictureText(app: App) {
+    const observation = await app.page.evaluateHandle(() => ({
+        text: new Promise<string>((resolve) => {
+            new MutationObserver((_, observer) => {
+                const picture = document.querySelector<HTMLElement>('[data-testid="picture-page"]');
+                if (!picture) return;
+                observer.disconnect();
+                resolve(picture.innerText);
+            }).observe(document.body, { subtree: true, childList: true });
+        }),
+    }));
+    await app.tap('Share image');
+    return (await observation.evaluate(({ text }) => text)).replace(/\s+/g, ' ');
+}
+
 /** Every colour in a band of a picture's rows, such as "#0A1628". */
 export function coloursIn({ data, width }: PNG, fromRow: number, toRow: number) {
     const pixels = data

@@ -3,6 +3,7 @@ import type { RecordContent } from './recordContent';
 /** The picture is laid out this wide on every phone, and then scaled to `PICTURE_PIXELS`. */
 export const PICTURE_WIDTH = 600;
 export const PICTURE_MARGIN = 24;
+export const PICTURE_CONTENT_WIDTH = PICTURE_WIDTH - 2 * PICTURE_MARGIN;
 export const PICTURE_PIXELS = 1080;
 /** Phones capture 8,192 px at most; the rest is left for rounding. */
 export const TALLEST_PICTURE = (8150 * PICTURE_WIDTH) / PICTURE_PIXELS;

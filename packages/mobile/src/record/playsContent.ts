@@ -1,5 +1,5 @@
-import { chukkerRecords, formatClock, formatScore, isBell, type Match, type PlayRecord } from '@campana/rules';
-import { describePlay } from '../i18n/describePlay';
+import { chukkerRecords, findPlay, formatClock, formatScore, isBell, type Match, type Play, type PlayRecord } from '@campana/rules';
+import { describePlay, type PlayWords } from '../i18n/describePlay';
 import { chukkerName, minuteLabel } from '../i18n/matchWords';
 import type { Words } from '../i18n/words';
 
@@ -20,15 +20,23 @@ export interface ChukkerContent {
     readonly lines: readonly PlayLine[];
 }
 
-function playLine(match: Match, { play, score }: PlayRecord, words: Words): PlayLine {
-    const { title, detail, side } = describePlay(match, play, words);
+/** A goal's line starts with its scorer: the running score already marks it as a goal. */
+function getLineText(match: Match, play: Play, { title, detail }: PlayWords, { t }: Words): Pick<PlayLine, 'title' | 'detail'> {
+    if (play.type === 'bellFinal') return { title: `${title}, ${formatClock(play.clockMs)}`, detail };
+    if (play.type !== 'goal') return { title, detail };
+    const penalty = findPlay(match, play.foulId)?.penalty;
+    return { title: detail, detail: penalty ? t(`polo.penalty.${penalty}`) : '' };
+}
+
+function buildPlayLine(match: Match, { play, score }: PlayRecord, words: Words): PlayLine {
+    const description = describePlay(match, play, words);
+    const { side } = description;
     return {
         id: play.id,
         kind: play.type === 'goal' ? 'goal' : isBell(play) ? 'bell' : 'other',
         minute: minuteLabel(play),
         color: side && match.teams[side].colorHex,
-        title: play.type === 'bellFinal' ? `${title}, ${formatClock(play.clockMs)}` : title,
-        detail,
+        ...getLineText(match, play, description, words),
         score: score ? formatScore(score) : '',
     };
 }
@@ -37,18 +45,5 @@ export const playsContent = (match: Match, words: Words): ChukkerContent[] =>
     chukkerRecords(match).map(({ number, score, plays }) => ({
         title: chukkerName(match, number, words),
         score: score ? formatScore(score) : words.t('record.notCounted'),
-        lines: plays.map((play) => playLine(match, play, words)),
+        lines: plays.map((play) => buildPlayLine(match, play, words)),
     }));
-
-const CHARACTERS_A_LINE = 36;
-
-const heightOf = ({ title, detail, score }: PlayLine): number =>
-    0.3 + Math.ceil(`${title} · ${detail}${score}`.length / CHARACTERS_A_LINE);
-
-/** Read down the first and then down the second. They come out about equally tall. */
-export function inTwoColumns(lines: readonly PlayLine[]): (readonly PlayLine[])[] {
-    const heights = lines.map(heightOf);
-    let room = heights.reduce((sum, height) => sum + height, 0.1) / 2;
-    const inFirst = heights.filter((height) => (room -= height) > -height / 2).length;
-    return [lines.slice(0, inFirst), lines.slice(inFirst)];
-}

@@ -1,11 +1,17 @@
 import { formatClock, lengthMs, OFFICIAL_ROLES, recordFileName, type BySide, type Match } from '@campana/rules';
+import { momentumOf } from '../components/momentum/momentumBars';
+import { momentumGeometry, type MomentumGeometry } from '../components/momentum/momentumGeometry';
 import { progressionColumns, type ProgressionColumn } from '../components/score/progressionColumns';
 import { formatDay } from '../i18n/dates';
 import { matchTitle } from '../i18n/matchWords';
 import type { Words } from '../i18n/words';
-import { awardContent, lineupContent, type AwardContent, type LineupContent } from './lineupContent';
+import { lightTheme } from '../styles/theme';
+import { awardContent, buildLineups, type AwardContent, type LineupContent } from './lineupContent';
+import { PICTURE_CONTENT_WIDTH } from './pictureSize';
 import { playsContent, type ChukkerContent } from './playsContent';
 import { resultContent, type ResultContent } from './resultContent';
+
+const MAX_CHART_HEIGHT = 140;
 
 export interface Official {
     readonly role: string;
@@ -22,6 +28,7 @@ export interface RecordContent {
     readonly conditions: string;
     readonly result: ResultContent;
     readonly progression: readonly ProgressionColumn[];
+    readonly momentum: MomentumGeometry;
     readonly lineups: BySide<LineupContent> | null;
     readonly award: AwardContent | null;
     readonly officials: readonly Official[];
@@ -37,6 +44,7 @@ export function recordContent(match: Match, words: Words): RecordContent {
         .trim()
         .split(/\r\n?|\n/)
         .map((line) => line.trimEnd());
+    const progression = progressionColumns(match, words);
     return {
         match,
         fileName: recordFileName(match),
@@ -44,8 +52,9 @@ export function recordContent(match: Match, words: Words): RecordContent {
         date: formatDay(match.date, language, 'long'),
         conditions: [match.venue, length, t(`polo.format.${match.format}`)].filter(Boolean).join(' · '),
         result: resultContent(match, words),
-        progression: progressionColumns(match, words),
-        lineups: lineupContent(match, words),
+        progression,
+        momentum: momentumGeometry(momentumOf(match, words), PICTURE_CONTENT_WIDTH, MAX_CHART_HEIGHT, lightTheme.colors),
+        lineups: buildLineups(match, progression, words),
         award: awardContent(match, words),
         officials: OFFICIAL_ROLES.flatMap((role, index) => {
             const name = match.officials[index];

@@ -13,7 +13,7 @@ export interface LineupRecord {
     readonly players: readonly PlayerRecord[];
     readonly handicap: TeamHandicap;
     /** Own goals, ponies' goals, awarded goals, and those whose scorer is unknown. */
-    readonly otherGoals: number;
+    readonly otherGoals: readonly Play[];
     readonly start: number;
 }
 
@@ -26,7 +26,7 @@ export function lineupRecord(match: Match, side: Side): LineupRecord {
     return {
         players,
         handicap: teamHandicap(players),
-        otherGoals: players.reduce((left, player) => left - player.goals.length, goals.length),
+        otherGoals: goals.filter((goal) => !players.some(({ id }) => id === goal.playerId)),
         start: match.handicapStart[side],
     };
 }

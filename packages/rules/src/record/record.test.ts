@@ -29,7 +29,7 @@ test("a line-up's goals go to their scorers, and the rest to no player", () => {
     const { match } = shortMatch().withLineups().startChukker().goal('A', 'A3').goal('A', 'A3').goal('A').goal('B', 'B1');
     const { players, otherGoals, handicap } = lineupRecord(match, 'A');
     expect(players.map(({ goals }) => goals.length)).toEqual([0, 0, 2, 0, 0, 0]);
-    expect([otherGoals, handicap.total]).toEqual([1, 16]);
+    expect([otherGoals.length, handicap.total]).toEqual([1, 16]);
 });
 
 test.each(PUBLISHED_MATCHES)("each chukker's last goal shows the published score of the $tournament", (published) => {

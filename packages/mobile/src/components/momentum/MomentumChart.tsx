@@ -7,6 +7,8 @@ import type { Momentum } from './momentumBars';
 import { VALUE_HEIGHT, type MomentumGeometry } from './momentumGeometry';
 
 const FOOT_HEIGHT = 40;
+/** In narrower columns the scores use the condensed font, so that adjacent ones stay apart. */
+const MIN_REGULAR_FONT_WIDTH = 30;
 
 interface MomentumChartProps {
     teams: Momentum['teams'];
@@ -54,7 +56,12 @@ export function MomentumChart({ teams, geometry, chosen, onChoose }: MomentumCha
                             <AppText variant="smallStrong" fittedSize={13} centered style={styles.heading}>
                                 {bar.heading}
                             </AppText>
-                            <AppText variant="small" tone="muted" fittedSize={columnWidth < 30 ? 12 : 13} centered>
+                            <AppText
+                                variant={columnWidth < MIN_REGULAR_FONT_WIDTH ? 'figure' : 'small'}
+                                tone="muted"
+                                fittedSize={13}
+                                centered
+                            >
                                 {bar.score}
                             </AppText>
                         </>

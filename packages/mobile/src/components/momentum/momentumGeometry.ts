@@ -34,6 +34,7 @@ export interface ChartColumn {
 export interface MomentumGeometry {
     readonly width: number;
     readonly height: number;
+    readonly axisY: number;
     readonly columnWidth: number;
     readonly lines: readonly ChartShape[];
     readonly columns: readonly ChartColumn[];
@@ -112,5 +113,5 @@ export function momentumGeometry(
         .filter((difference) => difference !== 0 && difference % goalsPerLine === 0)
         .map((difference) => `M0 ${yOf(difference)}H${width}`);
     const lines = [stroked(grid.join(''), colors.hairline, 1), stroked(`M0 ${axisY}H${width}`, colors.outline, 1.5)];
-    return { width, height: yOf(-below) + VALUE_HEIGHT, columnWidth, lines, columns };
+    return { width, height: yOf(-below) + VALUE_HEIGHT, axisY, columnWidth, lines, columns };
 }

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PLAY_LINE_HEIGHT } from '../../record/pictureSize';
-import { inTwoColumns, type ChukkerContent, type PlayLine } from '../../record/playsContent';
+import type { ChukkerSegment } from '../../record/playColumns';
+import type { PlayLine } from '../../record/playsContent';
+import { useWords } from '../../state/settings';
 import { lightTheme, radius, space } from '../../styles/theme';
 import { AppText, Icon, Swatch } from '../common';
 
@@ -10,7 +12,7 @@ const TEXT_SIZE = 13;
 function Line({ line: { kind, minute, color, title, detail, score } }: { line: PlayLine }): ReactNode {
     const variant = kind === 'goal' ? 'smallStrong' : 'small';
     return (
-        <View style={styles.line}>
+        <View testID={`record-${kind}`} style={styles.line}>
             <AppText tone="muted" fittedSize={TEXT_SIZE} style={styles.minute}>
                 {minute}
             </AppText>
@@ -20,13 +22,7 @@ function Line({ line: { kind, minute, color, title, detail, score } }: { line: P
             </View>
             <AppText variant={variant} tone={kind === 'bell' ? 'muted' : 'text'} fittedSize={TEXT_SIZE} style={styles.fill}>
                 {title}
-                {detail !== '' && (
-                    <AppText
-                        variant={variant}
-                        tone={kind === 'goal' ? 'text' : 'muted'}
-                        fittedSize={TEXT_SIZE}
-                    >{` · ${detail}`}</AppText>
-                )}
+                {detail !== '' && <AppText variant="small" tone="muted" fittedSize={TEXT_SIZE}>{` · ${detail}`}</AppText>}
             </AppText>
             {score !== '' && (
                 <AppText variant="smallStrong" fittedSize={TEXT_SIZE}>
@@ -37,22 +33,19 @@ function Line({ line: { kind, minute, color, title, detail, score } }: { line: P
     );
 }
 
-export function PictureChukker({ chukker }: { chukker: ChukkerContent }): ReactNode {
+export function PictureChukker({ segment: { title, score, lines, isContinuation } }: { segment: ChukkerSegment }): ReactNode {
+    const { t } = useWords();
     return (
         <View>
             <View style={styles.heading}>
-                <AppText variant="smallStrong">{chukker.title}</AppText>
-                <AppText variant="smallStrong">{chukker.score}</AppText>
+                <AppText variant="smallStrong" style={styles.fill}>
+                    {isContinuation ? t('record.continued', { title }) : title}
+                </AppText>
+                <AppText variant="smallStrong">{score}</AppText>
             </View>
-            <View style={styles.columns}>
-                {inTwoColumns(chukker.lines).map((lines, column) => (
-                    <View key={column} style={styles.fill}>
-                        {lines.map((line) => (
-                            <Line key={line.id} line={line} />
-                        ))}
-                    </View>
-                ))}
-            </View>
+            {lines.map((line) => (
+                <Line key={line.id} line={line} />
+            ))}
         </View>
     );
 }
@@ -61,14 +54,13 @@ const styles = StyleSheet.create({
     fill: { flex: 1, minWidth: 0 },
     heading: {
         flexDirection: 'row',
-        justifyContent: 'space-between',
+        marginBottom: space.xs,
         paddingVertical: space.xs,
         paddingHorizontal: space.sm,
         borderRadius: radius.sm,
         backgroundColor: lightTheme.colors.tint,
     },
-    columns: { flexDirection: 'row', gap: 20, paddingHorizontal: space.sm, paddingVertical: 6 },
-    line: { flexDirection: 'row', gap: space.xs, minHeight: PLAY_LINE_HEIGHT, paddingVertical: 2 },
-    minute: { minWidth: 32 },
+    line: { flexDirection: 'row', gap: space.xs, minHeight: PLAY_LINE_HEIGHT, paddingVertical: 2, paddingHorizontal: space.sm },
+    minute: { minWidth: 30 },
     mark: { width: 14, height: 17, justifyContent: 'center' },
 });

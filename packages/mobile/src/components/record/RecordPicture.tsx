@@ -1,12 +1,14 @@
 import { SIDES } from '@campana/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PICTURE_MARGIN, PICTURE_WIDTH } from '../../record/pictureSize';
+import { PICTURE_CONTENT_WIDTH } from '../../record/pictureSize';
+import { splitIntoColumns } from '../../record/playColumns';
 import type { RecordContent } from '../../record/recordContent';
 import { useWords } from '../../state/settings';
 import { lightTheme, radius, space } from '../../styles/theme';
 import { AppText, Icon } from '../common';
-import { ProgressionTable } from '../score/ProgressionTable';
+import { MomentumChart } from '../momentum/MomentumChart';
+import { ProgressionBands } from '../score/ProgressionTable';
 import { PictureChukker } from './PictureChukker';
 import { PictureLineup } from './PictureLineup';
 import { PicturePage } from './PicturePage';
@@ -30,7 +32,15 @@ export function RecordPicture({ content, isShortened }: RecordPictureProps): Rea
             hero={<ResultBoard teams={match.teams} result={result} figureSize={96} />}
         >
             <PictureSection title={t('record.progression')}>
-                <ProgressionTable match={match} width={PICTURE_WIDTH - 2 * PICTURE_MARGIN} />
+                <ProgressionBands
+                    match={match}
+                    columns={content.progression}
+                    width={PICTURE_CONTENT_WIDTH}
+                    testID="record-progression"
+                />
+            </PictureSection>
+            <PictureSection title={t('polo.momentum.title')}>
+                <MomentumChart teams={match.teams} geometry={content.momentum} />
             </PictureSection>
             {lineups && (
                 <PictureSection title={t('common.screens.lineups')}>
@@ -57,9 +67,15 @@ export function RecordPicture({ content, isShortened }: RecordPictureProps): Rea
             )}
             {chukkers.length > 0 && (
                 <PictureSection title={t('common.screens.plays')}>
-                    {chukkers.map((chukker) => (
-                        <PictureChukker key={chukker.title} chukker={chukker} />
-                    ))}
+                    <View style={styles.playColumns}>
+                        {splitIntoColumns(chukkers).map((segments, columnIndex) => (
+                            <View key={columnIndex} style={styles.playColumn}>
+                                {segments.map((segment) => (
+                                    <PictureChukker key={segment.title} segment={segment} />
+                                ))}
+                            </View>
+                        ))}
+                    </View>
                 </PictureSection>
             )}
             {officials.length > 0 && (
@@ -93,6 +109,8 @@ export function RecordPicture({ content, isShortened }: RecordPictureProps): Rea
 const styles = StyleSheet.create({
     fill: { flex: 1 },
     columns: { flexDirection: 'row', gap: space.xl },
+    playColumns: { flexDirection: 'row', gap: space.md },
+    playColumn: { flex: 1, gap: space.sm },
     award: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
     cell: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
     names: { flex: 1, alignItems: 'flex-start' },
     team: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: 6, height: ROW_HEIGHT },
-    name: { flex: 1, lineHeight: 15 },
+    name: { flex: 1, lineHeight: 15, paddingVertical: 1 },
     total: { width: TOTAL_WIDTH },
     chipEdge: { flex: 1, maxWidth: 52, marginHorizontal: 1.5, marginTop: 4, padding: 1, borderRadius: radius.sm },
     chip: { paddingVertical: 1, borderRadius: radius.sm - 1 },

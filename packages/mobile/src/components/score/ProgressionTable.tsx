@@ -5,7 +5,7 @@ import { useWords } from '../../state/settings';
 import { space } from '../../styles/theme';
 import { TeamLabel } from '../common';
 import { ProgressionBand } from './ProgressionBand';
-import { progressionColumns } from './progressionColumns';
+import { progressionColumns, type ProgressionColumn } from './progressionColumns';
 import { computeProgressionLayout } from './progressionLayout';
 
 interface ProgressionTableProps {
@@ -17,9 +17,17 @@ interface ProgressionTableProps {
     testID?: string;
 }
 
+interface ProgressionBandsProps extends ProgressionTableProps {
+    columns: readonly ProgressionColumn[];
+}
+
 /** Each chukker's goals, and the running score in the colour of the team that led. */
-export function ProgressionTable({ match, width, compact, testID }: ProgressionTableProps): ReactNode {
-    const columns = progressionColumns(match, useWords());
+export function ProgressionTable(props: ProgressionTableProps): ReactNode {
+    return <ProgressionBands {...props} columns={progressionColumns(props.match, useWords())} />;
+}
+
+/** The table for `columns` that are already computed, as the record's are. */
+export function ProgressionBands({ match, columns, width, compact, testID }: ProgressionBandsProps): ReactNode {
     const layout = computeProgressionLayout(columns, width, compact ? 'truncate' : 'wrap');
     const size = layout.columnsPerBand;
     const reached = columns.filter((column) => column.running !== '').length;

@@ -6,7 +6,9 @@ export const TOTAL_WIDTH = 38;
 const SWATCH_WIDTH = 18;
 const MIN_NAMES_WIDTH = 92;
 const CHIP_MARGINS = 7;
-const MAX_COLUMN_WIDTH = 52;
+const MAX_COLUMN_WIDTH = 68;
+/** The fraction of the spare width that goes to the columns; the rest goes to the names. */
+const COLUMNS_SHARE = 0.6;
 
 export interface ProgressionLayout {
     /** False where the names go above the table, to leave its width to the chukkers. */
@@ -30,7 +32,10 @@ export function computeProgressionLayout(
 
     const spareWidth = width - TOTAL_WIDTH - MIN_NAMES_WIDTH - columnCount * minColumnWidth;
     if (spareWidth >= 0) {
-        const columnWidth = Math.max(minColumnWidth, Math.min(MAX_COLUMN_WIDTH, minColumnWidth + spareWidth / 2 / columnCount));
+        const columnWidth = Math.max(
+            minColumnWidth,
+            Math.min(MAX_COLUMN_WIDTH, minColumnWidth + (spareWidth * COLUMNS_SHARE) / columnCount)
+        );
         return { hasNamesInRows: true, columnsPerBand: columnCount, columnWidth };
     }
 

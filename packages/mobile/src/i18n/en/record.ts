@@ -9,6 +9,8 @@ export const record = {
         unfinished: 'Still in play',
     },
     progression: 'Chukker by chukker',
+    lineupsAndGoals: 'Line-ups and goals by chukker',
+    continued: '%{title}, continued',
     handicap: 'Hcp',
     goals: 'Goals',
     otherGoals: 'Other goals',

@@ -11,6 +11,8 @@ export const record: typeof english = {
         unfinished: 'Todavía en juego',
     },
     progression: 'Progresión por chukker',
+    lineupsAndGoals: 'Formaciones y goles por chukker',
+    continued: '%{title}, continuación',
     handicap: 'Hcp',
     goals: 'Goles',
     otherGoals: 'Otros goles',

@@ -1,17 +1,45 @@
+import type { Team } from '@campana/rules';
 import icons from '../../styles/icons.json';
 import { edgeOn, inkOn } from '../../styles/teamColors';
 import { board } from '../../styles/theme';
+import { figureWidthEm } from '../../styles/typography';
 import { markup, type Markup } from './markup';
 
-export const icon = (name: keyof typeof icons): Markup =>
+const CHIP = { fontSize: 14, minWidth: 34, padding: 4 };
+
+export const renderIcon = (name: keyof typeof icons): Markup =>
     markup`<svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><path d="${icons[name]}"/></svg>`;
 
-/** The inline style of a shape in a team's colour. */
-export const shirt = (color: string, ground: string = board.white): string =>
-    `background:${color};color:${inkOn(color)};border-color:${edgeOn(color, ground)}`;
+/** Fills its `.filled` parent. Unlike a CSS background, an SVG shape is printed even when backgrounds are disabled. */
+export const renderFill = (color: string, edgeColor: string, cornerRadius: number): Markup =>
+    markup`<svg class="fill" aria-hidden="true">
+        <rect width="100%" height="100%" rx="${cornerRadius}" fill="${color}" stroke="${edgeColor}"/>
+    </svg>`;
 
-export const swatch = (color: string): Markup => markup`<span class="swatch" style="${shirt(color)}"></span>`;
+/** A running score on `color`. It is all SVG, because a printer that drops backgrounds also darkens white HTML text. */
+export function renderChip(text: string, color: string, edgeColor = edgeOn(color, board.white)): Markup {
+    const width = Math.max(CHIP.minWidth, Math.ceil(figureWidthEm(text) * CHIP.fontSize) + CHIP.padding);
+    return markup`<svg class="chip" width="${width}" height="21" font-size="${CHIP.fontSize}">
+        <rect width="100%" height="100%" rx="6" fill="${color}" stroke="${edgeColor}"/>
+        <text x="50%" y="15.5" text-anchor="middle" fill="${inkOn(color)}">${text}</text>
+    </svg>`;
+}
 
-/** A page may break between blocks only. The heading shares the first one, so it is never left behind. */
-export const section = (title: string, blocks: readonly Markup[]): Markup =>
+/** A team's name on its colour. Without backgrounds, dark text keeps its fill and light text falls back to the navy masthead. */
+export function renderTeamBadge({ name, colorHex }: Team): Markup {
+    const textColor = inkOn(colorHex);
+    const edgeColor = edgeOn(colorHex, board.panel);
+    // With backgrounds disabled, a background colour is printed white, whereas an image is omitted.
+    const background = `linear-gradient(${colorHex},${colorHex})`;
+    return markup`<div class="team filled" style="color:${textColor};background:${background};border-color:${edgeColor}">
+        ${textColor !== board.white && renderFill(colorHex, colorHex, 6)}${name}
+    </div>`;
+}
+
+export const renderSwatch = (color: string): Markup => markup`<svg class="swatch" width="10" height="10" aria-hidden="true">
+    <rect x="0.5" y="0.5" width="9" height="9" rx="2.5" fill="${color}" stroke="${edgeOn(color, board.white)}"/>
+</svg>`;
+
+/** A page may break between `blocks` only. The heading is inside the first block, so it is never stranded. */
+export const renderSection = (title: string, blocks: readonly Markup[]): Markup =>
     markup`${blocks.map((block, index) => markup`<div class="whole">${index === 0 && markup`<h2>${title}</h2>`}${block}</div>`)}`;

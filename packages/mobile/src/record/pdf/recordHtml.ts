@@ -1,13 +1,17 @@
 import type { Words } from '../../i18n/words';
 import type { Paper } from '../../services/sharing';
 import type { RecordContent } from '../recordContent';
-import { observationLines, playByPlay } from './account';
+import { renderObservations, renderPlayByPlay } from './account';
+import { renderLineups } from './lineupTables';
 import { markup } from './markup';
-import { awardBanner, lineupTables, masthead, progressionTable, signatures } from './scoreSheet';
+import { renderMomentum } from './momentumChart';
+import { renderAward, renderMasthead, renderProgression, renderSignatures } from './scoreSheet';
+import { computeSheetScale } from './sheetScale';
 import { styleSheet } from './styleSheet';
 
-/** What can run to any length follows the signatures, so that the first page stands alone as the score sheet. */
-const SECTIONS = [masthead, progressionTable, lineupTables, awardBanner, signatures, observationLines, playByPlay];
+const SCORE_SHEET_SECTIONS = [renderMasthead, renderProgression, renderMomentum, renderLineups, renderAward, renderSignatures];
+/** Sections of unbounded length follow the signatures, so that the first page stands alone as the score sheet. */
+const ACCOUNT_SECTIONS = [renderObservations, renderPlayByPlay];
 
 /** A static page, with no script and no file or address to load. */
 export const recordHtml = (content: RecordContent, paper: Paper, words: Words): string =>
@@ -19,5 +23,8 @@ export const recordHtml = (content: RecordContent, paper: Paper, words: Words): 
 <title>${content.fileName}</title>
 <style>${styleSheet(paper)}</style>
 </head>
-<body>${SECTIONS.map((draw) => draw(content, words))}</body>
+<body>
+<div style="zoom:${computeSheetScale(content, paper)}">${SCORE_SHEET_SECTIONS.map((render) => render(content, words))}</div>
+${ACCOUNT_SECTIONS.map((render) => render(content, words))}
+</body>
 </html>`.source;

@@ -3,8 +3,11 @@ import { board, lightTheme } from '../../styles/theme';
 import fonts from './fonts.json';
 import type { Markup } from './markup';
 
-const { text, muted, hairline, tint, background, gold, goldTint } = lightTheme.colors;
+const { text, muted, outline, hairline, tint, background, gold, goldTint } = lightTheme.colors;
 const FALLBACK = '"Helvetica Neue", Roboto, Arial, sans-serif';
+
+export const COLUMN_GAP = 20;
+export const LINEUP_CELL_WIDTHS = { position: 16, count: 33, chukker: 16 };
 
 const fontFace = ({ family, weight, woff2 }: (typeof fonts)[number]): string =>
     `@font-face { font-family: "${family}"; font-weight: ${weight}; src: url(data:font/woff2;base64,${woff2}) format("woff2"); }`;
@@ -17,8 +20,11 @@ export const styleSheet = ({ width, height, margin }: Paper): Markup => ({
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { font: 13px/1.3 Barlow, ${FALLBACK}; color: ${text}; overflow-wrap: anywhere; -webkit-text-size-adjust: 100%; }
 
+/* Positioned boxes are painted last. Positioning their siblings too keeps the PDF's text in reading order. */
+.whole, .filled, .verdict, .tile .figure { position: relative; z-index: 0; }
+.fill { position: absolute; top: 0; left: 0; z-index: -1; width: 100%; height: 100%; overflow: visible; }
 .whole { break-inside: avoid; page-break-inside: avoid; }
-.columns { display: flex; gap: 24px; }
+.columns { display: flex; gap: ${COLUMN_GAP}px; }
 .columns > * { flex: 1; min-width: 0; }
 .spread { display: flex; justify-content: space-between; align-items: baseline; }
 b, .strong { font-weight: 600; }
@@ -26,20 +32,22 @@ b, .strong { font-weight: 600; }
 h1, .figure, .chip { font-family: "Barlow Condensed", ${FALLBACK}; font-weight: 700; }
 .figure, .chip, th { white-space: nowrap; }
 h2, .overline { font-size: 12px; font-weight: 600; letter-spacing: 0.5px; text-transform: uppercase; }
-h2 { padding: 18px 0 4px; margin-bottom: 4px; border-bottom: 2px solid ${text}; }
+h2 { padding: 14px 0 4px; margin-bottom: 4px; border-bottom: 2px solid ${text}; }
 .icon { width: 1.1em; height: 1.1em; vertical-align: -0.18em; fill: currentColor; }
-.swatch { display: inline-block; width: 10px; height: 10px; border: 1px solid; border-radius: 3px; }
+.swatch { flex: none; overflow: visible; vertical-align: -1px; }
+.label { display: flex; align-items: center; gap: 6px; }
 
-header { padding: 18px 22px 14px; border-radius: 14px; background: ${board.navy}; color: ${board.chalk}; }
-h1 { margin-top: 4px; font-size: 32px; line-height: 1.15; }
+header { padding: 16px 20px 11px; color: ${board.chalk}; }
+h1 { margin-top: 2px; font-size: 30px; line-height: 1.15; }
 .overline, .verdict { color: ${board.amber}; }
-.tiles { gap: 10px; margin: 12px 0 10px; }
-.tile { display: flex; flex-direction: column; padding: 5px 5px 2px; text-align: center; }
-.tile { border: 2px solid ${board.line}; border-radius: 14px; background: ${board.panel}; }
-.tile .figure { font-size: 64px; line-height: 1.15; }
-.winner { border-color: ${board.amber}; color: ${board.amber}; }
-.team { display: grid; flex: auto; align-items: center; padding: 4px 8px; border: 1px solid; border-radius: 8px; }
-.team, .verdict { font-size: 16px; font-weight: 600; text-align: center; }
+.tiles { gap: 10px; margin: 10px 0 9px; }
+.tile { display: flex; padding: 6px; }
+.tile + .tile { flex-direction: row-reverse; }
+.tile > .fill { stroke-width: 2px; }
+.tile .figure { align-self: center; min-width: 88px; padding: 0 8px 4px; font-size: 56px; line-height: 1; text-align: center; }
+.winner { color: ${board.amber}; }
+.team { display: grid; flex: 1; align-items: center; padding: 3px 8px; border: 1px solid; border-radius: 7px; line-height: 1.1; }
+.team, .verdict { font-size: 17px; font-weight: 600; text-align: center; }
 
 table { width: 100%; border-collapse: collapse; }
 td, th { padding: 4px 2px; border-bottom: 1px solid ${hairline}; text-align: center; }
@@ -50,23 +58,34 @@ th .icon, .award .icon { color: ${gold}; }
 .progression { font-size: 14px; }
 .progression .name { width: 24%; }
 .progression .figure { padding: 0; font-size: 20px; }
-.chip { display: inline-block; min-width: 34px; padding: 0 3px 1px; border: 1px solid ${tint}; border-radius: 5px; background: ${tint}; }
+.chip { display: block; margin: auto; overflow: visible; }
+.momentum { display: flex; }
+.momentum text { fill: currentColor; font-size: 12px; text-anchor: middle; }
+.momentum .figure { font-size: 17px; }
+.legend { display: grid; flex: 1; align-items: start; }
+.legend .label { padding: 6px 8px 6px 2px; }
+.legend .label:first-child { align-self: end; border-bottom: 1px solid ${outline}; }
 .lineup { display: flex; flex-direction: column; justify-content: space-between; }
-.position { width: 20px; }
-.count { width: 42px; }
+.lineup table { table-layout: fixed; }
+.lineup td, .lineup th { padding: 3px 0; line-height: 16px; }
+.lineup th { font-size: 11px; }
+.position { width: ${LINEUP_CELL_WIDTHS.position}px; text-align: left; }
+.count { width: ${LINEUP_CELL_WIDTHS.count}px; }
+.chukker { width: ${LINEUP_CELL_WIDTHS.chukker}px; white-space: nowrap; }
+tr:not(.total) > td.chukker { border: 1px solid ${hairline}; }
 .total { background: ${background}; }
 .award { margin-top: 12px; padding: 9px 12px; border-radius: 8px; background: ${goldTint}; font-size: 14px; }
 .award b { margin: 0 6px; }
-.signature { max-width: 33%; margin-top: 44px; padding-top: 4px; border-top: 1px solid ${muted}; }
+.signature { max-width: 33%; margin-top: 38px; padding-top: 4px; border-top: 1px solid ${muted}; }
 
 h3 { margin: 8px 0 3px; padding: 3px 8px; border-radius: 5px; background: ${tint}; font-size: 13px; font-weight: 600; }
-.plays { padding: 0 8px; }
-.play { display: flex; padding: 2px 0; font-size: 12px; line-height: 15px; }
+.plays { display: grid; grid-template-columns: 1fr 1fr; gap: ${COLUMN_GAP}px; }
+.play { display: flex; padding: 2px 8px; font-size: 12px; line-height: 15px; }
 .minute { flex: none; width: 38px; }
 .mark { flex: none; width: 17px; }
 .words { flex: 1; }
 .goal .words { font-weight: 600; }
-.bell, .other .detail { color: ${muted}; }
-.play .figure { padding-left: 6px; font-size: 14px; }
+.bell, .detail { color: ${muted}; font-weight: 400; }
+.plays .figure { padding-left: 6px; font-size: 14px; }
 p { min-height: 0.7em; white-space: pre-wrap; }`,
 });
