@@ -21,7 +21,7 @@ test('the PDF holds the score, line-ups with handicaps, officials, progression, 
     const { pages, text } = await sharedPdf(app);
     for (const onScoreSheet of [
         '7 January 2027 Copa República final',
-        'Los Aromos 13 Tres Lagunas 12 Won by Los Aromos',
+        'Los Aromos 13 12 Tres Lagunas Won by Los Aromos',
         'Score 5–0 7–2 8–3 8–5 9–7 11–10 13–12',
         '3 Player A3 7',
         '3 Player B3 9',
@@ -49,8 +49,10 @@ for (const published of PUBLISHED_MATCHES) {
         const pictureText = await getStagedPictureText(app);
         await sharedPicture(app);
         await app.tap('Close', 'Share PDF');
-        for (const text of [pictureText, (await sharedPdf(app)).pages[0]]) {
-            expect(text).toContain(`Los Aromos ${goalsA} Tres Lagunas ${goalsB} Won by Los Aromos`);
+        const [scoreSheetText] = (await sharedPdf(app)).pages;
+        expect(pictureText).toContain(`Los Aromos ${goalsA} Tres Lagunas ${goalsB} Won by Los Aromos`);
+        expect(scoreSheetText).toContain(`Los Aromos ${goalsA} ${goalsB} Tres Lagunas Won by Los Aromos`);
+        for (const text of [pictureText, scoreSheetText]) {
             const progressionText = text?.match(/CHUKKER BY CHUKKER.*MOMENTUM/)?.[0];
             expect(progressionText?.match(SCORE_PATTERN)).toEqual(runningScores);
         }

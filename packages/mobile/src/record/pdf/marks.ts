@@ -1,4 +1,3 @@
-import type { Team } from '@campana/rules';
 import icons from '../../styles/icons.json';
 import { edgeOn, inkOn } from '../../styles/teamColors';
 import { board } from '../../styles/theme';
@@ -25,16 +24,9 @@ export function renderChip(text: string, color: string, edgeColor = edgeOn(color
     </svg>`;
 }
 
-/** A team's name on its colour. Without backgrounds, dark text keeps its fill and light text falls back to the navy masthead. */
-export function renderTeamBadge({ name, colorHex }: Team): Markup {
-    const textColor = inkOn(colorHex);
-    const edgeColor = edgeOn(colorHex, board.panel);
-    // With backgrounds disabled, a background colour is printed white, whereas an image is omitted.
-    const background = `linear-gradient(${colorHex},${colorHex})`;
-    return markup`<div class="team filled" style="color:${textColor};background:${background};border-color:${edgeColor}">
-        ${textColor !== board.white && renderFill(colorHex, colorHex, 6)}${name}
-    </div>`;
-}
+export const renderShirt = (color: string): Markup => markup`<svg class="shirt" viewBox="0 0 24 24" aria-hidden="true">
+    <path d="${icons['tshirt-crew']}" fill="${color}" stroke="${edgeOn(color, board.panel)}" stroke-width="0.5"/>
+</svg>`;
 
 export const renderSwatch = (color: string): Markup => markup`<svg class="swatch" width="10" height="10" aria-hidden="true">
     <rect x="0.5" y="0.5" width="9" height="9" rx="2.5" fill="${color}" stroke="${edgeOn(color, board.white)}"/>

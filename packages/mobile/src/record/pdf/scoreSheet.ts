@@ -2,15 +2,19 @@ import { OFFICIAL_ROLES, SIDES } from '@campana/rules';
 import type { Words } from '../../i18n/words';
 import { board, lightTheme } from '../../styles/theme';
 import type { RecordContent } from '../recordContent';
-import { renderChip, renderFill, renderIcon, renderSection, renderSwatch, renderTeamBadge } from './marks';
+import { renderChip, renderFill, renderIcon, renderSection, renderShirt, renderSwatch } from './marks';
 import { markup, type Markup } from './markup';
+
+const MAX_LARGE_NAME_LENGTH = 28;
 
 export function renderMasthead({ match: { teams }, headline, date, conditions, result }: RecordContent, { t }: Words): Markup {
     const tiles = SIDES.map((side) => {
+        const { name, colorHex } = teams[side];
         const isWinner = result.winner === side;
         return markup`<div class="tile filled ${isWinner && 'winner'}">
             ${renderFill(board.panel, isWinner ? board.amber : board.line, 11)}
-            ${renderTeamBadge(teams[side])}
+            ${renderShirt(colorHex)}
+            <div class="team ${name.length > MAX_LARGE_NAME_LENGTH && 'long'}">${name}</div>
             <div class="figure">${result.goals[side]}</div>
         </div>`;
     });

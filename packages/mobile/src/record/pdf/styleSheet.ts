@@ -21,7 +21,7 @@ export const styleSheet = ({ width, height, margin }: Paper): Markup => ({
 body { font: 13px/1.3 Barlow, ${FALLBACK}; color: ${text}; overflow-wrap: anywhere; -webkit-text-size-adjust: 100%; }
 
 /* Positioned boxes are painted last. Positioning their siblings too keeps the PDF's text in reading order. */
-.whole, .filled, .verdict, .tile .figure { position: relative; z-index: 0; }
+.whole, .filled, .verdict { position: relative; z-index: 0; }
 .fill { position: absolute; top: 0; left: 0; z-index: -1; width: 100%; height: 100%; overflow: visible; }
 .whole { break-inside: avoid; page-break-inside: avoid; }
 .columns { display: flex; gap: ${COLUMN_GAP}px; }
@@ -29,7 +29,7 @@ body { font: 13px/1.3 Barlow, ${FALLBACK}; color: ${text}; overflow-wrap: anywhe
 .spread { display: flex; justify-content: space-between; align-items: baseline; }
 b, .strong { font-weight: 600; }
 .muted { color: ${muted}; }
-h1, .figure, .chip { font-family: "Barlow Condensed", ${FALLBACK}; font-weight: 700; }
+h1, .team, .figure, .chip { font-family: "Barlow Condensed", ${FALLBACK}; font-weight: 700; }
 .figure, .chip, th { white-space: nowrap; }
 h2, .overline { font-size: 12px; font-weight: 600; letter-spacing: 0.5px; text-transform: uppercase; }
 h2 { padding: 14px 0 4px; margin-bottom: 4px; border-bottom: 2px solid ${text}; }
@@ -41,13 +41,15 @@ header { padding: 16px 20px 11px; color: ${board.chalk}; }
 h1 { margin-top: 2px; font-size: 30px; line-height: 1.15; }
 .overline, .verdict { color: ${board.amber}; }
 .tiles { gap: 10px; margin: 10px 0 9px; }
-.tile { display: flex; padding: 6px; }
-.tile + .tile { flex-direction: row-reverse; }
+.tile { display: flex; align-items: center; padding: 6px; }
+.tile + .tile { flex-direction: row-reverse; text-align: right; }
 .tile > .fill { stroke-width: 2px; }
-.tile .figure { align-self: center; min-width: 88px; padding: 0 8px 4px; font-size: 56px; line-height: 1; text-align: center; }
-.winner { color: ${board.amber}; }
-.team { display: grid; flex: 1; align-items: center; padding: 3px 8px; border: 1px solid; border-radius: 7px; line-height: 1.1; }
-.team, .verdict { font-size: 17px; font-weight: 600; text-align: center; }
+.tile .figure { min-width: 72px; padding: 0 8px 4px; font-size: 56px; line-height: 1; text-align: center; }
+.winner .figure { color: ${board.amber}; }
+.shirt { flex: none; width: 48px; height: 48px; margin: 0 8px; }
+.team { flex: 1; font-size: 26px; line-height: 1.05; }
+.team.long { font-size: 17px; }
+.verdict { font-size: 17px; font-weight: 600; text-align: center; }
 
 table { width: 100%; border-collapse: collapse; }
 td, th { padding: 4px 2px; border-bottom: 1px solid ${hairline}; text-align: center; }
