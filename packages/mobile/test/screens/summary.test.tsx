@@ -95,7 +95,7 @@ test('the picture is staged unseen, 1,080 px wide, and shortened only when too t
 
     await layOut('picture-page', 4600);
     expect(screen.queryByText(/^Final bell/, HIDDEN)).toBeNull();
-    expect(screen.getAllByText(/^Goal ·/, HIDDEN)).toHaveLength(3);
+    expect(screen.getAllByTestId('record-goal', HIDDEN)).toHaveLength(3);
     expect(screen.getByText(/^x{800}…$/, HIDDEN)).toBeTruthy();
     expect(screen.getByText(/The PDF has the rest/, HIDDEN)).toBeTruthy();
 
