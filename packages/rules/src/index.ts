@@ -3,3 +3,4 @@ export * from './match';
 export * from './plays';
 export * from './record';
 export * from './score';
+export * from './stats';

@@ -1,0 +1,2 @@
+export * from './matchStats';
+export { formatConversionRate, type Conversion, type PlayStats } from './playStats';
