@@ -1,6 +1,7 @@
 import { scoreOf, SIDES } from '@campana/rules';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { EventButton } from './EventButton';
 import { GoalButton } from './GoalButton';
 import { LastPlayRow } from './LastPlayRow';
 import type { LiveProps } from './liveProps';
@@ -29,6 +30,7 @@ export function ControlPad(props: LiveProps): ReactNode {
             </View>
             <View style={{ flexDirection: 'row', gap, height: metrics.mainHeight }}>
                 <MainButton {...props} />
+                {match.mode === 'pro' && <EventButton {...props} />}
             </View>
         </View>
     );

@@ -12,6 +12,7 @@ import { OnBoard } from '../common';
 import { HandicapStartSheet } from '../handicap/HandicapStartSheet';
 import { BOARD_MARGIN, boardMetrics } from './boardMetrics';
 import { CorrectionSheet } from './CorrectionSheet';
+import { EventSheet } from './EventSheet';
 import { LiveHeader } from './LiveHeader';
 import { LiveMenu } from './LiveMenu';
 import { PhoneBoard } from './PhoneBoard';
@@ -43,6 +44,7 @@ export function LiveBoard({ session, match, clock }: ClockedMatch): ReactNode {
     if (match.status === 'finished' && !goal) return <Redirect href={homeHref(match)} />;
 
     const props = { session, match, clock, controls, metrics };
+    const sheetProps = { session, match, onClose: () => controls.showSheet(null) };
     return (
         <View
             style={[
@@ -56,10 +58,9 @@ export function LiveBoard({ session, match, clock }: ClockedMatch): ReactNode {
             </OnBoard>
             {sheet?.kind === 'menu' && <LiveMenu {...props} />}
             {sheet?.kind === 'correction' && <CorrectionSheet {...props} />}
-            {sheet?.kind === 'handicapStart' && (
-                <HandicapStartSheet session={session} match={match} onClose={() => controls.showSheet(null)} />
-            )}
-            {goal && <ScorerSheet {...props} goal={goal} />}
+            {sheet?.kind === 'handicapStart' && <HandicapStartSheet {...sheetProps} />}
+            {sheet?.kind === 'event' && <EventSheet {...sheetProps} stamp={sheet.stamp} />}
+            {goal && <ScorerSheet {...sheetProps} goal={goal} />}
         </View>
     );
 }

@@ -8,6 +8,7 @@ import {
     type Play,
     type RestorePlays,
     type Side,
+    type Stamp,
 } from '@campana/rules';
 import { useCallback, useState } from 'react';
 import { namePlay } from '../../i18n/describePlay';
@@ -17,7 +18,9 @@ import { useWords } from '../../state/settings';
 import { useCommands, type Commands } from '../../state/useCommands';
 
 export type LiveSheet =
-    { readonly kind: 'menu' | 'correction' | 'handicapStart' } | { readonly kind: 'scorer'; readonly goalId: string };
+    | { readonly kind: 'menu' | 'correction' | 'handicapStart' }
+    | { readonly kind: 'scorer'; readonly goalId: string }
+    | { readonly kind: 'event'; readonly stamp: Stamp };
 
 interface Undone {
     readonly name: string;

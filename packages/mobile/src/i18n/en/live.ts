@@ -34,7 +34,7 @@ export const live = {
     noPlays: 'Nothing logged yet',
     undoNamed: 'Undo last event: %{play}',
     undone: 'Undone: %{play}',
-    scorer: { add: 'Add scorer', change: 'Change scorer', title: 'Who scored?' },
+    scorer: { add: 'Add scorer', change: 'Change scorer', title: 'Who scored?', fromPenalty: 'From the penalty' },
     backToLive: 'Live match: %{clock}',
     sound: {
         off: 'Sound off',

@@ -36,7 +36,7 @@ export const live: typeof english = {
     noPlays: 'Todavía no hay jugadas',
     undoNamed: 'Deshacer la última jugada: %{play}',
     undone: 'Deshecho: %{play}',
-    scorer: { add: 'Anotar goleador', change: 'Cambiar goleador', title: '¿Quién hizo el gol?' },
+    scorer: { add: 'Anotar goleador', change: 'Cambiar goleador', title: '¿Quién hizo el gol?', fromPenalty: 'Fue el penal' },
     backToLive: 'Partido en vivo: %{clock}',
     sound: {
         off: 'Sin sonido',

@@ -16,6 +16,7 @@ import { useDialogs } from '../../../state/dialogs';
 import type { MatchSession } from '../../../state/MatchSession';
 import { useWords } from '../../../state/settings';
 import { useCommands, type Commands } from '../../../state/useCommands';
+import { useGoalReuseQuestion } from './useGoalReuseQuestion';
 
 export interface PlayEntry {
     readonly draft: PlayDraft;
@@ -39,34 +40,26 @@ function enlist(match: Match, side: Side, name: string, newId: string): { player
     return { playerId: newId, commands: [{ type: 'setLineups', lineups }] };
 }
 
+/** For a penalty that `entry` marks as scored, a logged goal that may be its goal. */
+function findReusableGoal(match: Match, { draft, play }: PlayEntry): Play | undefined {
+    const isPenalty = draft.type === 'foul' || draft.type === 'corner';
+    const needsGoal = isPenalty && (draft.outcome === 'scored' || draft.penalty === 'p1') && play?.outcome !== 'scored';
+    return needsGoal && draft.side ? goalToReuse(match, draft.side, draft, play?.id) : undefined;
+}
+
 /** Saves and deletes plays, first asking whatever keeps a goal from counting twice or being lost. */
 export function usePlayChanges(session: MatchSession): PlayChanges {
     const words = useWords();
     const { t } = words;
     const { timekeeper } = useCore();
     const { ask, toast } = useDialogs();
+    const askGoalReuse = useGoalReuseQuestion();
     const { run, ...outcome } = useCommands(session);
-
-    /** Resolves to null if the user backs out. */
-    const chooseGoal = async (match: Match, { draft, play }: PlayEntry): Promise<{ goalId?: string } | null> => {
-        const isPenalty = draft.type === 'foul' || draft.type === 'corner';
-        const needsGoal = isPenalty && (draft.outcome === 'scored' || draft.penalty === 'p1') && play?.outcome !== 'scored';
-        const goal = needsGoal && draft.side ? goalToReuse(match, draft.side, draft, play?.id) : undefined;
-        if (!goal) return {};
-        return ask<{ goalId?: string }>({
-            title: t('plays.sameGoal.title'),
-            message: t('plays.sameGoal.message', { play: namePlay(match, goal, words) }),
-            answers: [
-                { value: { goalId: goal.id }, label: t('plays.sameGoal.use') },
-                { value: {}, label: t('plays.sameGoal.add') },
-            ],
-        });
-    };
 
     const save = async (entry: PlayEntry): Promise<boolean> => {
         const { play, manual, unlistedName = '' } = entry;
         const match = session.accepted.get();
-        const goal = await chooseGoal(match, entry);
+        const goal = await askGoalReuse(match, findReusableGoal(match, entry));
         if (!goal) return false;
         const { type, side, playerId } = entry.draft;
         const isUnlisted = type === 'substitution' && !playerId && unlistedName.trim() !== '';
