@@ -1,5 +1,5 @@
 import { formatScore, runningScores, type Match } from '@campana/rules';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describePlay } from '../../i18n/describePlay';
 import { minuteLabel } from '../../i18n/matchWords';
@@ -11,15 +11,22 @@ import { momentumOf } from './momentumBars';
 import { MomentumChart } from './MomentumChart';
 import { momentumGeometry } from './momentumGeometry';
 
+interface MomentumCardProps {
+    match: Match;
+    /** The selected bar, if any. */
+    chukkerNumber: number | undefined;
+    onSelectChukker: (chukkerNumber: number | undefined) => void;
+}
+
 const CHART_HEIGHT = 200;
 
-function ChukkerGoals({ match, chukkerNumber }: { match: Match; chukkerNumber: number | null }): ReactNode {
+function ChukkerGoals({ match, chukkerNumber }: Pick<MomentumCardProps, 'match' | 'chukkerNumber'>): ReactNode {
     const words = useWords();
     const goals = match.plays.filter((play) => play.type === 'goal' && play.chukkerNumber === chukkerNumber);
     if (goals.length === 0) {
         return (
             <AppText variant="small" tone="muted">
-                {words.t(chukkerNumber === null ? 'polo.momentum.hint' : 'polo.momentum.noGoals')}
+                {words.t(chukkerNumber === undefined ? 'polo.momentum.hint' : 'polo.momentum.noGoals')}
             </AppText>
         );
     }
@@ -45,10 +52,9 @@ function ChukkerGoals({ match, chukkerNumber }: { match: Match; chukkerNumber: n
 }
 
 /** The chart on screen, where tapping a bar lists that chukker's goals. */
-export function MomentumCard({ match }: { match: Match }): ReactNode {
+export function MomentumCard({ match, chukkerNumber, onSelectChukker }: MomentumCardProps): ReactNode {
     const words = useWords();
     const { colors } = useAppTheme();
-    const [chosen, setChosen] = useState<number | null>(null);
     const momentum = momentumOf(match, words);
     return (
         <Card title={words.t('polo.momentum.title')}>
@@ -57,13 +63,13 @@ export function MomentumCard({ match }: { match: Match }): ReactNode {
                     <MomentumChart
                         teams={momentum.teams}
                         geometry={momentumGeometry(momentum, width, CHART_HEIGHT, colors)}
-                        chosen={chosen}
-                        onChoose={(number) => setChosen(number === chosen ? null : number)}
+                        chosen={chukkerNumber ?? null}
+                        onChoose={(number) => onSelectChukker(number === chukkerNumber ? undefined : number)}
                     />
                 )}
             </FullWidth>
             <View aria-live="polite" style={[styles.goals, { borderColor: colors.hairline }]}>
-                <ChukkerGoals match={match} chukkerNumber={chosen} />
+                <ChukkerGoals match={match} chukkerNumber={chukkerNumber} />
             </View>
         </Card>
     );

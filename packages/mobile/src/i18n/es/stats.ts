@@ -1,3 +1,48 @@
 import type { stats as english } from '../en/stats';
 
-export const stats: typeof english = {};
+export const stats: typeof english = {
+    views: { teams: 'Equipos', players: 'Jugadores' },
+    period: { label: 'Parte del partido', match: 'Partido', wholeMatch: 'Todo el partido' },
+    labels: {
+        goals: 'Goles',
+        fieldGoals: 'Goles de cancha',
+        penaltyGoals: 'Goles de penal',
+        penalties: 'Penales convertidos',
+        foulsCommitted: 'Faltas cometidas',
+        throwInsWon: 'Throw-ins ganados',
+        corners: 'Córners',
+        longestStreak: 'Goles seguidos',
+    },
+    headings: {
+        goals: 'Goles',
+        fieldGoals: 'De cancha',
+        penaltyGoals: 'De penal',
+        penalties: 'Penales convertidos',
+        foulsCommitted: 'Faltas',
+        throwInsWon: 'Throw-ins',
+        corners: 'Córners',
+        longestStreak: 'Goles seguidos',
+    },
+    abbreviations: {
+        goals: 'G',
+        fieldGoals: 'GC',
+        penaltyGoals: 'GP',
+        penalties: 'Pen.',
+        foulsCommitted: 'F',
+        throwInsWon: 'TI',
+        corners: 'C',
+        longestStreak: 'GS',
+    },
+    chukkersWon: 'Chukkers ganados',
+    conversionSpoken: '%{converted} de %{taken}, %{rate}',
+    noAttempts: 'sin tiros',
+    counts: {
+        goals: { one: '1 gol', other: '%{count} goles' },
+        penaltyGoals: { one: '1 de penal', other: '%{count} de penal' },
+        penalties: 'penales %{converted}/%{taken}',
+        throwInsWon: { one: '1 throw-in ganado', other: '%{count} throw-ins ganados' },
+        foulsCommitted: { one: '1 falta', other: '%{count} faltas' },
+    },
+    empty: { title: 'Todavía no hay estadísticas', message: 'Inicia el primer chukker y las cifras seguirán el juego.' },
+    noPlayers: { title: 'No hay jugadores', message: 'Agrega las formaciones y luego indica el goleador en cada jugada.' },
+};
