@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWords } from '../../state/settings';
 import { useBellGuard } from '../clock/useBellGuard';
-import { Button } from '../common';
+import { Button, type ButtonProps } from '../common';
 import type { LiveProps } from './liveProps';
 
 /** In order of precedence: the first that the match allows is the way forward. */
@@ -13,20 +13,33 @@ const MOVES = [
     { type: 'finishMatch', label: 'live.finishMatch', icon: 'flag-checkered' },
 ] as const;
 
-export function MainButton({ clock, controls, metrics }: LiveProps): ReactNode {
+/** The share of the row that is left beside PRO Mode's Event button. */
+const PRO_WIDTH_RATIO = 0.6;
+const ICON_AND_PADDING_WIDTH = 58;
+const AVERAGE_CHARACTER_WIDTH = { large: 10, regular: 7.5 };
+
+/** Large if `label` fits `width` in one line, regular if it fits in two. */
+function selectSize(label: string, width: number): NonNullable<ButtonProps['size']> {
+    const widthPerCharacter = (width - ICON_AND_PADDING_WIDTH) / label.length;
+    if (widthPerCharacter >= AVERAGE_CHARACTER_WIDTH.large) return 'large';
+    return 2 * widthPerCharacter >= AVERAGE_CHARACTER_WIDTH.regular ? 'regular' : 'small';
+}
+
+export function MainButton({ match, clock, controls, metrics }: LiveProps): ReactNode {
     const { t } = useWords();
     const { chukker, offers } = clock;
     const isJustAfterBell = useBellGuard(chukker);
     const move = MOVES.find(({ type }) => offers[type]);
     if (!move) return null;
     const label = t(move.label, { number: chukker.number + 1 });
+    const size = selectSize(label, 2 * metrics.goalWidth * (match.mode === 'pro' ? PRO_WIDTH_RATIO : 1));
     return (
         <Button
             testID="clock-toggle"
             label={label}
-            icon={move.icon}
+            icon={size === 'large' ? move.icon : undefined}
             kind={move.type === 'pause' ? 'primary' : 'accent'}
-            size={label.length > 20 && metrics.goalWidth < 220 ? 'regular' : 'large'}
+            size={size}
             guarded={chukker.phase === 'ended' && isJustAfterBell}
             onPress={() => controls.run({ type: move.type })}
             style={{ flex: 3 }}
