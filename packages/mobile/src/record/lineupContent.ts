@@ -1,13 +1,21 @@
-import { bySide, findPlayer, formatGoals, lineupRecord, scoreOf, SIDES, type BySide, type Match, type Play } from '@campana/rules';
+import {
+    bySide,
+    computeMatchStats,
+    findPlayer,
+    formatGoals,
+    scoreOf,
+    SIDES,
+    type BySide,
+    type Match,
+    type PlayerStats,
+    type TeamStats,
+} from '@campana/rules';
 import type { ProgressionColumn } from '../components/score/progressionColumns';
 import type { Words } from '../i18n/words';
+import { formatGoalSummary } from '../stats/playerSummary';
+import { areScorersUnknown, EMPTY_LABELS, getPlayerLabels, getTotalLabels, type RowLabels } from '../stats/playerTables';
 
-export interface LineupRow {
-    readonly position: string;
-    readonly name: string;
-    /** Quieter words after the name, or in its place. */
-    readonly note: string;
-    readonly handicap: string;
+export interface LineupRow extends RowLabels {
     /** One cell per entry of `chukkerHeadings`. */
     readonly goalsByChukker: readonly string[];
     readonly goals: string;
@@ -22,62 +30,73 @@ export interface LineupContent {
 
 export interface AwardContent {
     readonly name: string;
-    /** "Los Aromos · 5 goals" */
+    /** "Los Aromos · 5 goals, 2 from penalties" */
     readonly detail: string;
 }
 
-const EMPTY_LABELS = { position: '', name: '', note: '', handicap: '' };
+/** Undefined for a substitute who did not play. */
+const findPlayerStats = ({ players }: TeamStats, playerId: string): PlayerStats | undefined =>
+    players.find(({ player }) => player.id === playerId);
 
-const handicapText = (handicap: number | null): string => (handicap === null ? '—' : String(handicap).replace('-', '−'));
+const getPlayerGoals = (teamStats: TeamStats, playerId: string): number => findPlayerStats(teamStats, playerId)?.goals ?? 0;
 
 /** Null where neither team has a player. */
-export function buildLineups(match: Match, progression: readonly ProgressionColumn[], { t }: Words): BySide<LineupContent> | null {
+export function buildLineups(
+    match: Match,
+    stats: BySide<TeamStats>,
+    progression: readonly ProgressionColumn[],
+    words: Words
+): BySide<LineupContent> | null {
     if (SIDES.every((side) => match.teams[side].players.length === 0)) return null;
+    const { t } = words;
     const score = scoreOf(match);
+    const chukkerColumns = progression
+        .filter(({ chukkerNumber }) => chukkerNumber > 0)
+        .map((column) => ({ ...column, stats: computeMatchStats(match, column.chukkerNumber) }));
+
     return bySide((side) => {
-        const { players, handicap, otherGoals, start } = lineupRecord(match, side);
-        const hasScorers = players.some(({ goals }) => goals.length > 0);
-        const gridColumns = hasScorers ? progression.filter(({ chukkerNumber }) => chukkerNumber > 0) : [];
-        const countByChukker = (goals: readonly Play[]): string[] =>
-            gridColumns.map(({ chukkerNumber }) =>
-                String(goals.filter((goal) => goal.chukkerNumber === chukkerNumber).length || '')
-            );
+        const { players } = match.teams[side];
+        const { goals, unattributedGoals } = stats[side];
+        const handicapStart = match.handicapStart[side];
+        const hasScorers = goals > unattributedGoals;
+        const gridColumns = hasScorers ? chukkerColumns : [];
+        const buildGridCells = (getCount: (teamStats: TeamStats) => number): string[] =>
+            gridColumns.map((column) => String(getCount(column.stats[side]) || ''));
 
         const rows = players.map((player) => ({
-            position: String(player.position ?? ''),
-            name: player.name,
-            note: player.position === null ? t('polo.substitute') : '',
-            handicap: handicapText(player.handicap),
-            goalsByChukker: countByChukker(player.goals),
-            // If the team scored but no scorer was noted, a 0 beside each player would be untrue.
-            goals: hasScorers || otherGoals.length === 0 ? String(player.goals.length) : '—',
+            ...getPlayerLabels(player, words),
+            goalsByChukker: buildGridCells((teamStats) => getPlayerGoals(teamStats, player.id)),
+            goals: areScorersUnknown(stats[side]) ? '—' : String(getPlayerGoals(stats[side], player.id)),
         }));
-        if (hasScorers && otherGoals.length > 0) {
+        if (hasScorers && unattributedGoals > 0) {
             rows.push({
                 ...EMPTY_LABELS,
                 note: t('record.otherGoals'),
-                goalsByChukker: countByChukker(otherGoals),
-                goals: String(otherGoals.length),
+                goalsByChukker: buildGridCells((teamStats) => teamStats.unattributedGoals),
+                goals: String(unattributedGoals),
             });
         }
-        if (start > 0) {
-            rows.push({ ...EMPTY_LABELS, note: t('record.start'), goalsByChukker: countByChukker([]), goals: formatGoals(start) });
+        if (handicapStart > 0) {
+            rows.push({
+                ...EMPTY_LABELS,
+                note: t('record.start'),
+                goalsByChukker: buildGridCells(() => 0),
+                goals: formatGoals(handicapStart),
+            });
         }
         const total = {
-            ...EMPTY_LABELS,
-            name: t('record.team'),
-            handicap: handicapText(handicap.total),
-            goalsByChukker: gridColumns.map(({ goals }) => goals[side]),
+            ...getTotalLabels(players, words),
+            goalsByChukker: gridColumns.map((column) => column.goals[side]),
             goals: formatGoals(score[side]),
         };
         return { chukkerHeadings: gridColumns.map(({ heading }) => heading), rows, total };
     });
 }
 
-export function awardContent(match: Match, { t }: Words): AwardContent | null {
+export function buildAward(match: Match, stats: BySide<TeamStats>, words: Words): AwardContent | null {
     const player = findPlayer(match, match.playerOfMatchId);
     if (!player) return null;
-    const team = match.teams[player.side].name;
-    const count = lineupRecord(match, player.side).players.find(({ id }) => id === player.id)?.goals.length;
-    return { name: player.name, detail: count ? `${team} · ${t('record.goalCount', { count })}` : team };
+    const playerStats = findPlayerStats(stats[player.side], player.id);
+    const details = [match.teams[player.side].name, playerStats && formatGoalSummary(playerStats, words)];
+    return { name: player.name, detail: details.filter(Boolean).join(' · ') };
 }

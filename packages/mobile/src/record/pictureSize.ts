@@ -24,5 +24,6 @@ const mayFit = ({ chukkers }: RecordContent): boolean =>
 export function pictureVersions(whole: RecordContent): RecordContent[] {
     const goals = whole.chukkers.map((chukker) => ({ ...chukker, lines: chukker.lines.filter(({ kind }) => kind === 'goal') }));
     const observations = openingOf(whole.observations);
-    return [whole, { ...whole, observations, chukkers: goals }, { ...whole, observations, chukkers: [] }].filter(mayFit);
+    const stats = whole.stats && { ...whole.stats, lineupChanges: [] };
+    return [whole, { ...whole, observations, chukkers: goals }, { ...whole, observations, stats, chukkers: [] }].filter(mayFit);
 }

@@ -1,4 +1,4 @@
-import { formatClock, lengthMs, OFFICIAL_ROLES, recordFileName, type BySide, type Match } from '@campana/rules';
+import { computeMatchStats, formatClock, lengthMs, OFFICIAL_ROLES, recordFileName, type BySide, type Match } from '@campana/rules';
 import { momentumOf } from '../components/momentum/momentumBars';
 import { momentumGeometry, type MomentumGeometry } from '../components/momentum/momentumGeometry';
 import { progressionColumns, type ProgressionColumn } from '../components/score/progressionColumns';
@@ -6,10 +6,11 @@ import { formatDay } from '../i18n/dates';
 import { matchTitle } from '../i18n/matchWords';
 import type { Words } from '../i18n/words';
 import { lightTheme } from '../styles/theme';
-import { awardContent, buildLineups, type AwardContent, type LineupContent } from './lineupContent';
+import { buildAward, buildLineups, type AwardContent, type LineupContent } from './lineupContent';
 import { PICTURE_CONTENT_WIDTH } from './pictureSize';
 import { playsContent, type ChukkerContent } from './playsContent';
 import { resultContent, type ResultContent } from './resultContent';
+import { buildStatsContent, type StatsContent } from './statsContent';
 
 const MAX_CHART_HEIGHT = 140;
 
@@ -30,6 +31,7 @@ export interface RecordContent {
     readonly progression: readonly ProgressionColumn[];
     readonly momentum: MomentumGeometry;
     readonly lineups: BySide<LineupContent> | null;
+    readonly stats: StatsContent | null;
     readonly award: AwardContent | null;
     readonly officials: readonly Official[];
     readonly chukkers: readonly ChukkerContent[];
@@ -45,6 +47,7 @@ export function recordContent(match: Match, words: Words): RecordContent {
         .split(/\r\n?|\n/)
         .map((line) => line.trimEnd());
     const progression = progressionColumns(match, words);
+    const stats = computeMatchStats(match);
     return {
         match,
         fileName: recordFileName(match),
@@ -54,8 +57,9 @@ export function recordContent(match: Match, words: Words): RecordContent {
         result: resultContent(match, words),
         progression,
         momentum: momentumGeometry(momentumOf(match, words), PICTURE_CONTENT_WIDTH, MAX_CHART_HEIGHT, lightTheme.colors),
-        lineups: buildLineups(match, progression, words),
-        award: awardContent(match, words),
+        lineups: buildLineups(match, stats, progression, words),
+        stats: buildStatsContent(match, stats, words),
+        award: buildAward(match, stats, words),
         officials: OFFICIAL_ROLES.flatMap((role, index) => {
             const name = match.officials[index];
             return name ? [{ role: t(`polo.official.${role}`), name }] : [];

@@ -1,17 +1,24 @@
-import { hasPlayed, lineupRecord, progressionText, SIDES, type Match, type PlayerRecord, type Side } from '@campana/rules';
+import {
+    computeMatchStats,
+    progressionText,
+    SIDES,
+    teamHandicap,
+    type PlayerStats,
+    type Team,
+    type TeamStats,
+} from '@campana/rules';
 import type { Words } from '../i18n/words';
 import type { RecordContent } from './recordContent';
 
 /** Name, handicap and goals: "Mateo Quiroga 6 (5 goals)". */
-function formatPlayer({ name, handicap, goals }: PlayerRecord, { t }: Words): string {
+function formatPlayer({ player: { name, handicap }, goals }: PlayerStats, { t }: Words): string {
     const ratedName = handicap === null ? name : `${name} ${handicap}`;
-    return goals.length === 0 ? ratedName : `${ratedName} (${t('record.goalCount', { count: goals.length })})`;
+    return goals === 0 ? ratedName : `${ratedName} (${t('stats.counts.goals', { count: goals })})`;
 }
 
-function formatLineup(match: Match, side: Side, words: Words): string {
-    const { players, handicap } = lineupRecord(match, side);
-    const participants = players.filter((player) => hasPlayed(match, player));
-    const line = `${match.teams[side].name}: ${participants.map((player) => formatPlayer(player, words)).join(', ')}.`;
+function formatLineup(team: Team, { players }: TeamStats, words: Words): string {
+    const handicap = teamHandicap(team.players);
+    const line = `${team.name}: ${players.map((player) => formatPlayer(player, words)).join(', ')}.`;
     return handicap.isComplete ? `${line} ${words.t('lineups.total')}: ${handicap.total}.` : line;
 }
 
@@ -24,8 +31,9 @@ export function buildRecordText({ match, date, result, award, officials }: Recor
         result.verdict,
         `${t('summary.progression')}: ${progressionText(match)}`,
     ];
-    const sidesWithPlayers = SIDES.filter((side) => match.teams[side].players.some((player) => hasPlayed(match, player)));
-    const lineupLines = sidesWithPlayers.map((side) => formatLineup(match, side, words));
+    const stats = computeMatchStats(match);
+    const sidesWithPlayers = SIDES.filter((side) => stats[side].players.length > 0);
+    const lineupLines = sidesWithPlayers.map((side) => formatLineup(match.teams[side], stats[side], words));
     const awardLines = award ? [`${t('record.playerOfMatch')}: ${award.name}`] : [];
     const officialLines = officials.map(({ role, name }) => `${role}: ${name}`);
     return [resultLines, lineupLines, [...awardLines, ...officialLines]]

@@ -1,5 +1,6 @@
 import {
     bySide,
+    formatConversionRate,
     formatGoals,
     teamHandicap,
     type BySide,
@@ -32,7 +33,7 @@ export interface PlayerTableRow extends RowLabels {
     readonly kind: 'player' | 'adjustment' | 'total';
     /** One value per column. */
     readonly values: readonly string[];
-    /** "Penalty 2: 1/1 · 100%; Penalty 4: 1/2 · 50%". Empty with no attempts. */
+    /** "Penalty 2: 1/1 (100%) · Penalty 4: 1/2 (50%)". Empty with no attempts. */
     readonly penaltyDetail: string;
     readonly spoken: string;
 }
@@ -59,8 +60,13 @@ export const getTotalLabels = (players: readonly Player[], { t }: Words): RowLab
     handicap: formatHandicap(teamHandicap(players).total),
 });
 
+/** True if the team scored but no goal names a player. A 0 beside each player would then be misleading. */
+export const areScorersUnknown = ({ goals, unattributedGoals }: TeamStats): boolean => goals > 0 && goals === unattributedGoals;
+
 const formatPenaltyDetail = ({ penaltiesByType }: PlayStats, { t }: Words): string =>
-    penaltiesByType.map((type) => `${t(`polo.penalty.${type.penalty}`)}: ${formatStat(type)}`).join('; ');
+    penaltiesByType
+        .map((type) => `${t(`polo.penalty.${type.penalty}`)}: ${type.converted}/${type.taken}\u00A0(${formatConversionRate(type)})`)
+        .join(' · ');
 
 function formatSpokenRow(name: string, stats: PlayStats, columns: readonly PlayerColumn[], words: Words): string {
     const figures = columns.map(({ key, label }) => `${label}: ${formatSpokenStat(stats[key], words)}`);
@@ -95,14 +101,15 @@ export function buildPlayerTables(match: Match, stats: BySide<TeamStats>, words:
         const { players, unattributedGoals, goals } = stats[side];
         const handicapStart = chukkerNumber === undefined ? match.handicapStart[side] : 0;
         const totals = { ...stats[side], goals: goals + handicapStart };
+        const hasFigures = match.mode === 'pro' || !areScorersUnknown(stats[side]);
 
         const teamRows = players.map((playerStats): PlayerTableRow => ({
             ...getPlayerLabels(playerStats.player, words),
             key: playerStats.player.id,
             kind: 'player',
-            values: columns.map(({ key }) => formatStat(playerStats[key])),
+            values: columns.map(({ key }) => (hasFigures ? formatStat(playerStats[key]) : '—')),
             penaltyDetail: formatPenaltyDetail(playerStats, words),
-            spoken: formatSpokenRow(playerStats.player.name, playerStats, columns, words),
+            spoken: hasFigures ? formatSpokenRow(playerStats.player.name, playerStats, columns, words) : playerStats.player.name,
         }));
         if (unattributedGoals > 0) teamRows.push(buildAdjustmentRow(t('record.otherGoals'), unattributedGoals));
         if (handicapStart > 0) teamRows.push(buildAdjustmentRow(t('record.start'), handicapStart));

@@ -1,3 +1,2 @@
 export * from './chukkerRecords';
 export * from './fileName';
-export * from './lineupRecord';

@@ -9,7 +9,7 @@ import { AppText, Icon, Swatch } from '../common';
 
 const TEXT_SIZE = 13;
 
-function Line({ line: { kind, minute, color, title, detail, score } }: { line: PlayLine }): ReactNode {
+export function PicturePlayLine({ line: { kind, minute, color, title, detail, score } }: { line: PlayLine }): ReactNode {
     const variant = kind === 'goal' ? 'smallStrong' : 'small';
     return (
         <View testID={`record-${kind}`} style={styles.line}>
@@ -44,7 +44,7 @@ export function PictureChukker({ segment: { title, score, lines, isContinuation 
                 <AppText variant="smallStrong">{score}</AppText>
             </View>
             {lines.map((line) => (
-                <Line key={line.id} line={line} />
+                <PicturePlayLine key={line.id} line={line} />
             ))}
         </View>
     );

@@ -13,6 +13,7 @@ import { PictureChukker } from './PictureChukker';
 import { PictureLineup } from './PictureLineup';
 import { PicturePage } from './PicturePage';
 import { PictureSection } from './PictureSection';
+import { PictureStats } from './PictureStats';
 import { ResultBoard } from './ResultBoard';
 
 interface RecordPictureProps {
@@ -22,7 +23,7 @@ interface RecordPictureProps {
 
 export function RecordPicture({ content, isShortened }: RecordPictureProps): ReactNode {
     const { t } = useWords();
-    const { match, headline, date, conditions, result, lineups, award, officials, chukkers, observations } = content;
+    const { match, headline, date, conditions, result, lineups, stats, award, officials, chukkers, observations } = content;
     return (
         <PicturePage
             overline={t('record.title')}
@@ -42,7 +43,8 @@ export function RecordPicture({ content, isShortened }: RecordPictureProps): Rea
             <PictureSection title={t('polo.momentum.title')}>
                 <MomentumChart teams={match.teams} geometry={content.momentum} />
             </PictureSection>
-            {lineups && (
+            {stats && <PictureStats teams={match.teams} stats={stats} />}
+            {lineups && !stats && (
                 <PictureSection title={t('common.screens.lineups')}>
                     <View style={styles.columns}>
                         {SIDES.map((side) => (
@@ -60,7 +62,7 @@ export function RecordPicture({ content, isShortened }: RecordPictureProps): Rea
                         </AppText>
                         <AppText variant="title">{award.name}</AppText>
                     </View>
-                    <AppText tone="muted" style={styles.awardDetail}>
+                    <AppText variant="small" tone="muted" style={styles.awardDetail}>
                         {award.detail}
                     </AppText>
                 </View>
@@ -120,5 +122,5 @@ const styles = StyleSheet.create({
         borderRadius: radius.md,
         backgroundColor: lightTheme.colors.goldTint,
     },
-    awardDetail: { maxWidth: '45%', textAlign: 'right' },
+    awardDetail: { maxWidth: '56%', textAlign: 'right' },
 });

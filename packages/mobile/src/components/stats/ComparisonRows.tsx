@@ -77,13 +77,13 @@ export function ComparisonRows({ teams, rows }: ComparisonRowsProps): ReactNode 
 
 const styles = StyleSheet.create({
     rows: { gap: space.sm },
-    teams: { flexDirection: 'row', justifyContent: 'space-between' },
-    team: { maxWidth: '48%' },
+    teams: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+    team: { maxWidth: '58%' },
     row: { gap: space.xs },
     figures: { flexDirection: 'row', alignItems: 'center' },
-    value: { flex: 3 },
+    value: { minWidth: 64 },
     rightValue: { textAlign: 'right' },
-    label: { flex: 4.5 },
+    label: { flex: 1, paddingHorizontal: space.xs },
     bar: { flexDirection: 'row', gap: 3, height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
     segment: { padding: 1, borderRadius: BAR_HEIGHT / 2 },
     segmentFill: { flex: 1, borderRadius: BAR_HEIGHT / 2 - 1 },

@@ -31,33 +31,30 @@ const COLUMN_WIDTHS: Readonly<Record<StatKey, number>> = {
     longestStreak: 50,
 };
 const MIN_NAME_WIDTH = 160;
+/** The columns that need more than one share of a stacked row, for values such as "10½" and "2/3 · 67%". */
+const STACKED_FLEX: Readonly<Partial<Record<StatKey, number>>> = { goals: 1.4, penalties: 3.2 };
 
 /** The width below which the table has to be stacked. */
 export const getMinTableWidth = (columns: readonly PlayerColumn[]): number =>
     columns.reduce((width, { key }) => width + COLUMN_WIDTHS[key], MIN_NAME_WIDTH);
 
 function getCellStyle(key: StatKey, isStacked?: boolean): TextStyle {
-    const stackedFlex = key === 'penalties' ? 3 : 1;
-    return { flex: isStacked ? stackedFlex : COLUMN_WIDTHS[key], textAlign: 'center' };
+    return { flex: isStacked ? (STACKED_FLEX[key] ?? 1) : COLUMN_WIDTHS[key], textAlign: 'center' };
 }
 
 function Row({ row, columns, isStacked, showsHandicaps }: TableLayout & { row: PlayerTableRow }): ReactNode {
+    const { t } = useWords();
     const { colors } = useAppTheme();
     const isTotal = row.kind === 'total';
+    // When stacked, a bare position number would sit above the goals column and read as a figure.
+    const note = isStacked && row.position !== '' ? t('polo.position', { position: row.position }) : row.note;
     const name = (
-        <View style={[styles.cells, !isStacked && styles.nameColumn]}>
-            {(!isStacked || row.position !== '') && (
-                <AppText variant="small" tone="muted" style={styles.position}>
-                    {row.position}
-                </AppText>
-            )}
-            <AppText variant="smallStrong" style={styles.name}>
-                {row.name && `${row.name} `}
-                <AppText variant="small" tone="muted">
-                    {row.note}
-                </AppText>
+        <AppText variant="smallStrong" style={isStacked ? styles.inset : styles.name}>
+            {row.name && `${row.name} `}
+            <AppText variant="small" tone="muted">
+                {note}
             </AppText>
-        </View>
+        </AppText>
     );
     return (
         <View
@@ -67,9 +64,16 @@ function Row({ row, columns, isStacked, showsHandicaps }: TableLayout & { row: P
             testID={`${row.kind}-stats-row`}
             style={[styles.row, isTotal && { backgroundColor: colors.background }]}
         >
-            {isStacked && <View style={styles.inset}>{name}</View>}
+            {isStacked && name}
             <View style={styles.cells}>
-                {!isStacked && name}
+                {!isStacked && (
+                    <View style={[styles.cells, styles.nameColumn]}>
+                        <AppText variant="small" tone="muted" style={styles.position}>
+                            {row.position}
+                        </AppText>
+                        {name}
+                    </View>
+                )}
                 {showsHandicaps && (
                     <AppText variant={isTotal ? 'smallStrong' : 'small'} style={styles.handicap}>
                         {row.handicap}

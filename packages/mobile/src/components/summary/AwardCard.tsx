@@ -1,8 +1,8 @@
-import { SIDES } from '@campana/rules';
+import { computeMatchStats, SIDES } from '@campana/rules';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { awardContent } from '../../record/lineupContent';
+import { buildAward } from '../../record/lineupContent';
 import { matchHref } from '../../state/navigation';
 import { useWords } from '../../state/settings';
 import { useCommands } from '../../state/useCommands';
@@ -19,9 +19,10 @@ export function AwardCard({ session, match }: MatchProps): ReactNode {
     const { run, failure } = useCommands(session);
     const [isPicking, setIsPicking] = useState(false);
     const hasPlayers = SIDES.some((side) => match.teams[side].players.length > 0);
-    const award = awardContent(match, words);
+    const award = buildAward(match, computeMatchStats(match), words);
+    const hint = t(match.mode === 'pro' ? 'summary.player.ranked' : 'summary.player.optional');
     const name = award?.name ?? t(hasPlayers ? 'summary.player.choose' : 'summary.player.addPlayers');
-    const detail = award?.detail ?? t(hasPlayers ? 'summary.player.optional' : 'summary.player.noPlayers');
+    const detail = award?.detail ?? (hasPlayers ? hint : t('summary.player.noPlayers'));
 
     const pick = (playerId: string | null): void => {
         setIsPicking(false);

@@ -1,9 +1,10 @@
-import { lineupRecord, SIDES, type Match } from '@campana/rules';
-import { Fragment, type ReactNode } from 'react';
+import type { Match, Team } from '@campana/rules';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../state/settings';
-import { space } from '../../styles/theme';
-import { Button, ChoiceGrid, Sheet, TeamLabel } from '../common';
+import { listAwardCandidates, type AwardCandidate } from '../../stats/playerSummary';
+import { radius, size, space, useAppTheme } from '../../styles/theme';
+import { AppText, Button, Icon, Sheet, Tap, TeamLabel } from '../common';
 
 interface AwardSheetProps {
     match: Match;
@@ -11,8 +12,49 @@ interface AwardSheetProps {
     onClose: () => void;
 }
 
-export function AwardSheet({ match, onPick, onClose }: AwardSheetProps): ReactNode {
+interface CandidateRowProps {
+    candidate: AwardCandidate;
+    team: Team;
+    isSelected: boolean;
+    onPress: () => void;
+}
+
+function CandidateRow({ candidate: { player, figures }, team, isSelected, onPress }: CandidateRowProps): ReactNode {
     const { t } = useWords();
+    const { colors } = useAppTheme();
+    const { name, position } = player;
+    const role = position === null ? t('polo.substitute') : t('polo.position', { position });
+    return (
+        <Tap
+            label={[name, team.name, role, figures].filter(Boolean).join(', ')}
+            selected={isSelected}
+            onPress={onPress}
+            style={[
+                styles.row,
+                isSelected ? { borderColor: colors.gold, backgroundColor: colors.goldTint } : { borderColor: colors.outline },
+            ]}
+        >
+            <View style={styles.text}>
+                <View style={styles.identity}>
+                    <AppText variant="bodyStrong" style={styles.name}>
+                        {name}
+                    </AppText>
+                    <TeamLabel team={{ ...team, name: `${team.name} · ${role}` }} variant="small" tone="muted" />
+                </View>
+                {figures !== '' && (
+                    <AppText variant="small" tone="muted">
+                        {figures}
+                    </AppText>
+                )}
+            </View>
+            <Icon name={isSelected ? 'star' : 'star-outline'} color={isSelected ? colors.gold : colors.muted} />
+        </Tap>
+    );
+}
+
+export function AwardSheet({ match, onPick, onClose }: AwardSheetProps): ReactNode {
+    const words = useWords();
+    const { t } = words;
     const { teams, playerOfMatchId } = match;
     return (
         <Sheet
@@ -24,26 +66,15 @@ export function AwardSheet({ match, onPick, onClose }: AwardSheetProps): ReactNo
                 )
             }
         >
-            <View testID="pick-player" style={styles.teams}>
-                {SIDES.filter((side) => teams[side].players.length > 0).map((side) => (
-                    <Fragment key={side}>
-                        <TeamLabel team={teams[side]} />
-                        <ChoiceGrid
-                            label={teams[side].name}
-                            columns={2}
-                            choices={lineupRecord(match, side).players.map(({ id, name, position, goals }) => {
-                                const role = position === null ? t('polo.substitute') : t('polo.position', { position });
-                                const count = goals.length;
-                                return {
-                                    value: id,
-                                    label: name,
-                                    caption: count > 0 ? `${role} · ${t('record.goalCount', { count })}` : role,
-                                };
-                            })}
-                            value={playerOfMatchId}
-                            onChange={onPick}
-                        />
-                    </Fragment>
+            <View testID="pick-player" style={styles.list}>
+                {listAwardCandidates(match, words).map((candidate) => (
+                    <CandidateRow
+                        key={candidate.player.id}
+                        candidate={candidate}
+                        team={teams[candidate.side]}
+                        isSelected={candidate.player.id === playerOfMatchId}
+                        onPress={() => onPick(candidate.player.id)}
+                    />
                 ))}
             </View>
         </Sheet>
@@ -51,5 +82,18 @@ export function AwardSheet({ match, onPick, onClose }: AwardSheetProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-    teams: { gap: space.md },
+    list: { gap: 6 },
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.sm,
+        minHeight: size.target,
+        paddingVertical: space.sm,
+        paddingHorizontal: space.md,
+        borderWidth: 1,
+        borderRadius: radius.md,
+    },
+    text: { flex: 1, gap: 2 },
+    identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+    name: { flexShrink: 1 },
 });

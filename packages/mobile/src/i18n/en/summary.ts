@@ -3,6 +3,7 @@ export const summary = {
     player: {
         choose: 'Choose a player',
         optional: 'Optional',
+        ranked: 'Best figures first',
         addPlayers: 'Add the players',
         noPlayers: 'The line-ups are empty',
         nobody: 'Name no one',

@@ -5,6 +5,7 @@ export const summary: typeof english = {
     player: {
         choose: 'Elige un jugador',
         optional: 'Opcional',
+        ranked: 'Los de mejores números, primero',
         addPlayers: 'Agrega los jugadores',
         noPlayers: 'Las formaciones están vacías',
         nobody: 'No elegir a nadie',

@@ -32,6 +32,9 @@ export function renderPlayByPlay({ chukkers }: RecordContent, words: Words): Mar
     return renderSection(words.t('common.screens.plays'), rows);
 }
 
+export const renderLineupChanges = ({ stats }: RecordContent, { t }: Words): Markup | null =>
+    stats && renderSection(t('record.lineupChanges'), stats.lineupChanges.map(renderPlay));
+
 export const renderObservations = ({ observations }: RecordContent, { t }: Words): Markup =>
     renderSection(
         t('record.observations'),

@@ -80,6 +80,20 @@ tr:not(.total) > td.chukker { border: 1px solid ${hairline}; }
 .award b { margin: 0 6px; }
 .signature { max-width: 33%; margin-top: 38px; padding-top: 4px; border-top: 1px solid ${muted}; }
 
+.comparison-teams { display: flex; justify-content: space-between; gap: 12px; padding-top: 4px; }
+.comparison-teams .label { min-width: 30%; }
+.comparison-teams .label:last-child { justify-content: flex-end; }
+.comparison { display: grid; grid-template-columns: 1fr auto 1fr; gap: 6px; padding-top: 6px; }
+.comparison > :last-child { text-align: right; }
+.breakdown { padding-top: 3px; font-size: 12px; color: ${muted}; }
+.breakdown b { font-weight: 400; color: ${text}; }
+.comparison-bar { display: flex; gap: 4px; height: 4px; margin: 3px 1px 2px; }
+.player-stats { table-layout: fixed; margin-bottom: 6px; }
+.player-stats th { width: 58px; line-height: 14px; white-space: normal; }
+.player-stats th.conversion { width: 84px; }
+.player-stats td { padding: 3px 2px; }
+.penalty-detail td { padding-top: 0; font-size: 12px; }
+
 h3 { margin: 8px 0 3px; padding: 3px 8px; border-radius: 5px; background: ${tint}; font-size: 13px; font-weight: 600; }
 .plays { display: grid; grid-template-columns: 1fr 1fr; gap: ${COLUMN_GAP}px; }
 .play { display: flex; padding: 2px 8px; font-size: 12px; line-height: 15px; }
