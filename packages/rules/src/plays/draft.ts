@@ -36,10 +36,11 @@ export type CleanDraft = Required<PlayDraft>;
 function cleanPenalty(draft: CleanDraft): CleanDraft {
     const penalty = draft.type === 'corner' ? 'p6' : draft.penalty;
     if (penalty === 'p1') return { ...draft, executorId: null, outcome: 'scored' };
-    return { ...draft, type: penalty === 'p6' ? 'corner' : 'foul', penalty, outcome: draft.outcome ?? defaultOutcome(penalty) };
+    const outcome = draft.outcome ?? defaultOutcome(penalty);
+    return penalty === 'p6' ? { ...draft, type: 'corner', penalty, outcome, playerId: null } : { ...draft, outcome };
 }
 
-/** Keeps the details that the kind of play uses. Penalty 6 becomes a corner, and Penalty 1 a goal for no player. */
+/** Keeps the details that the kind of play uses. Penalty 6 becomes a corner with no offender, and Penalty 1 a goal for no player. */
 export function cleanDraft(draft: PlayDraft): CleanDraft {
     const { required, optional } = SHAPES[draft.type];
     const used = Object.fromEntries([...required, ...optional].map((key) => [key, draft[key] ?? null]));

@@ -23,6 +23,12 @@ test.each([
     expect(proMatchUnderWay().log({ type: 'foul', side: 'A', penalty }).lastPlay).toMatchObject({ type, outcome });
 });
 
+test('an offender chosen before Penalty 6 is dropped', () => {
+    const driver = proMatchUnderWay();
+    driver.log({ type: 'foul', side: 'A', penalty: 'p6', playerId: driver.playerId('B4') });
+    expect(driver.lastPlay.playerId).toBeNull();
+});
+
 test('Penalty 1 awards a goal to no player', () => {
     const driver = proMatchUnderWay();
     driver.log({ type: 'foul', side: 'A', penalty: 'p1', executorId: driver.playerId('A3') });

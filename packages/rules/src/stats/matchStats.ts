@@ -1,8 +1,8 @@
 import { hasPlayed } from '../match/lookup';
 import { bySide, opponentOf, type BySide, type Side } from '../match/sides';
 import type { Match, Player } from '../match/types';
-import type { Play } from '../plays/types';
-import { countingPlays } from '../score/score';
+import type { Play, Stamp } from '../plays/types';
+import { isExtraTimeVoid } from '../score/score';
 import { computePlayStats, type PlayStats } from './playStats';
 
 export interface PlayerStats extends PlayStats {
@@ -18,17 +18,18 @@ export interface TeamStats extends PlayStats {
 }
 
 /** A shot belongs to the chukker in which it was taken, which can be later than its foul's. */
-function filterShotsByChukker(plays: readonly Play[], chukkerNumber: number): Play[] {
+function filterShots(plays: readonly Play[], isInPeriod: (stamp: Stamp) => boolean): Play[] {
     const goalsByFoulId = new Map(plays.map((play) => [play.foulId, play]));
-    return plays.filter((play) => (goalsByFoulId.get(play.id) ?? play.settled ?? play).chukkerNumber === chukkerNumber);
+    return plays.filter((play) => play.outcome !== null && isInPeriod(goalsByFoulId.get(play.id) ?? play.settled ?? play));
 }
 
 /** The statistics of the whole match, or of one chukker if `chukkerNumber` is given. */
 export function computeMatchStats(match: Match, chukkerNumber?: number): BySide<TeamStats> {
-    const allPlays = countingPlays(match);
-    const isWholeMatch = chukkerNumber === undefined;
-    const plays = isWholeMatch ? allPlays : allPlays.filter((play) => play.chukkerNumber === chukkerNumber);
-    const shots = isWholeMatch ? allPlays : filterShotsByChukker(allPlays, chukkerNumber);
+    const lastCountedChukker = isExtraTimeVoid(match) ? match.chukkerCount : match.chukkers.length;
+    const isInPeriod = (stamp: Stamp): boolean =>
+        stamp.chukkerNumber <= lastCountedChukker && (chukkerNumber === undefined || stamp.chukkerNumber === chukkerNumber);
+    const plays = match.plays.filter(isInPeriod);
+    const shots = filterShots(match.plays, isInPeriod);
 
     const computePlayerStats = (player: Player, side: Side): PlayerStats => ({
         player,
