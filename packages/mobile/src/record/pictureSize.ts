@@ -20,7 +20,7 @@ function openingOf(lines: readonly string[]): readonly string[] {
 const mayFit = ({ chukkers }: RecordContent): boolean =>
     (chukkers.flatMap(({ lines }) => lines).length / 2) * PLAY_LINE_HEIGHT < TALLEST_PICTURE;
 
-/** What to try until a picture fits: the whole record, then its goals and the observations' opening, then no plays. */
+/** What to try until a picture fits: the whole record, then its goals and the observations' opening, then no plays or substitutions. */
 export function pictureVersions(whole: RecordContent): RecordContent[] {
     const goals = whole.chukkers.map((chukker) => ({ ...chukker, lines: chukker.lines.filter(({ kind }) => kind === 'goal') }));
     const observations = openingOf(whole.observations);

@@ -1,8 +1,9 @@
 import type { Match } from '@campana/rules';
 import { SETUP, shortMatch } from '@campana/rules/test/matchDriver';
 import { playPublished, PUBLISHED_MATCHES } from '@campana/rules/test/publishedMatches';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { PixelRatio, StyleSheet } from 'react-native';
+import { playProMatch } from '../support/proMatch';
 import { button, renderApp, tap, wait } from '../support/renderApp';
 
 const HIDDEN = { includeHiddenElements: true };
@@ -12,6 +13,9 @@ const goldenGoal = oneChukker().playChukker('AB').playChukker('B').match;
 const drawn = oneChukker().playChukker().do({ type: 'finishMatch' }).match;
 const abandoned = oneChukker().startChukker().wait(5).goal('A').do({ type: 'endMatchEarly', isAbandoned: true }).match;
 
+const proMatch = playProMatch();
+
+const getCandidates = () => within(screen.getByTestId('pick-player')).getAllByRole('button');
 const openSummary = (match: Match) => renderApp(`/match/${match.id}/summary`, { matches: [match] });
 
 async function layOut(testId: string, height: number) {
@@ -50,6 +54,37 @@ test('the Player of the Match can be named, and unnamed', async () => {
     expect(button('Player of the Match, Player B2, Tres Lagunas')).toBeOnTheScreen();
     await tap(/^Player of the Match/, 'Name no one');
     expect((await store.load(won.id))?.playerOfMatchId).toBeNull();
+});
+
+test('PRO offers everyone who played as Player of the Match, best figures first', async () => {
+    await openSummary(proMatch);
+    await tap('Player of the Match, Choose a player, Best figures first');
+    const names = getCandidates().map((candidate) => within(candidate).getByText(/^Player/).props.children);
+    expect(names).toEqual(['A3', 'B1', 'B5', 'A1', 'A4', 'B3', 'B4', 'A2', 'B2'].map((label) => `Player ${label}`));
+});
+
+test('a candidate is listed with their figures', async () => {
+    await openSummary(proMatch);
+    await tap(/^Player of the Match/);
+    expect(getCandidates()[0]).toHaveTextContent(/3 goals, 2 from penalties · penalties 2\/3 · 1 throw-in won$/);
+});
+
+test("the award card counts the player's goals from penalties", async () => {
+    await openSummary(proMatch);
+    await tap(/^Player of the Match/, /^Player A3/);
+    expect(button('Player of the Match, Player A3, Los Aromos · 3 goals, 2 from penalties')).toBeOnTheScreen();
+});
+
+test('Referee Mode also offers the listed substitutes', async () => {
+    await openSummary(won);
+    await tap(/^Player of the Match/, /^Player B6/);
+    expect(button('Player of the Match, Player B6, Tres Lagunas')).toBeOnTheScreen();
+});
+
+test('a Referee PDF has no statistics sections', async () => {
+    const { sharing } = await openSummary(won);
+    await tap('Share PDF');
+    expect(sharing.printed[0]).not.toMatch(/Team statistics|Player statistics|Substitutions/);
 });
 
 test('observations save as they are typed, and stay in the field when they cannot', async () => {
