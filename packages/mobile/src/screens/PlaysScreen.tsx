@@ -1,11 +1,11 @@
-import { ENTERED_TYPES, findPlay, stampAt, type Stamp } from '@campana/rules';
+import { ENTERED_TYPES, findPlay, lastEntered, stampAt, type Stamp } from '@campana/rules';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FloatingButton, Placeholder, Screen, Segmented } from '../components/common';
 import { BellSheet } from '../components/plays/BellSheet';
 import { PlaySheet } from '../components/plays/form/PlaySheet';
 import { PlayList } from '../components/plays/PlayList';
-import { PLAY_FILTERS, playRows, type PlayFilter } from '../components/plays/playRows';
+import { matchesFilter, PLAY_FILTERS, playRows, type PlayFilter } from '../components/plays/playRows';
 import { withMatch } from '../components/shell/withMatch';
 import { useCore } from '../state/core';
 import { homeHref } from '../state/navigation';
@@ -19,6 +19,11 @@ export const PlaysScreen = withMatch(function Plays({ session, match }) {
     const [openId, setOpenId] = useState<string | null>(null);
     const [addingAt, setAddingAt] = useState<Stamp | null>(null);
     const rows = useMemo(() => playRows(match, filter), [match, filter]);
+
+    const revealAddedPlay = (): void => {
+        const addedPlay = lastEntered(session.saved.get());
+        if (addedPlay && !matchesFilter(addedPlay, filter)) setFilter('all');
+    };
 
     const play = findPlay(match, openId);
     const kind = ENTERED_TYPES.find((type) => type === play?.type);
@@ -48,7 +53,15 @@ export const PlaysScreen = withMatch(function Plays({ session, match }) {
             {match.mode === 'pro' && match.status !== 'setup' && (
                 <FloatingButton icon="plus" label={t('plays.add')} onPress={() => setAddingAt(stampAt(match, timekeeper.now()))} />
             )}
-            {addingAt && <PlaySheet {...opened} purpose="manual" stamp={addingAt} onClose={() => setAddingAt(null)} />}
+            {addingAt && (
+                <PlaySheet
+                    {...opened}
+                    purpose="manual"
+                    stamp={addingAt}
+                    onSaved={revealAddedPlay}
+                    onClose={() => setAddingAt(null)}
+                />
+            )}
             {play &&
                 (kind ? (
                     <PlaySheet {...opened} purpose="edit" stamp={play} kind={kind} play={play} />

@@ -20,14 +20,16 @@ export interface PlayItem {
     readonly endsChukker: boolean;
 }
 
-const filterOf = ({ type }: Play): PlayFilter => (type === 'goal' ? 'goals' : type === 'foul' ? 'fouls' : 'other');
+const getCategory = ({ type }: Play): PlayFilter => (type === 'goal' ? 'goals' : type === 'foul' ? 'fouls' : 'other');
+
+export const matchesFilter = (play: Play, filter: PlayFilter): boolean => filter === 'all' || getCategory(play) === filter;
 
 /** The play-by-play as one flat list: each chukker's heading, then its plays. */
 export function playRows(match: Match, filter: PlayFilter): (ChukkerItem | PlayItem)[] {
     const scores = runningScores(match);
     const steps = progressionOf(match);
     const hasVoidExtraTime = isExtraTimeVoid(match);
-    const plays = filter === 'all' ? match.plays : match.plays.filter((play) => filterOf(play) === filter);
+    const plays = match.plays.filter((play) => matchesFilter(play, filter));
     return plays.flatMap((play, index) => {
         const number = play.chukkerNumber;
         const item: PlayItem = {

@@ -1,10 +1,13 @@
 import type { EnteredType } from '@campana/rules';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWords } from '../../../state/settings';
 import { radius, space, useAppTheme } from '../../../styles/theme';
 import { AppText, Icon, Tap } from '../../common';
 import { PLAY_ICONS } from '../playIcons';
+
+/** Fits "Substitution", the longest label, at font scale 1. */
+const MIN_TILE_WIDTH = 84;
 
 interface KindGridProps {
     kinds: readonly EnteredType[];
@@ -16,6 +19,7 @@ interface KindGridProps {
 export function KindGrid({ kinds, value, isLarge, onChange }: KindGridProps): ReactNode {
     const { t } = useWords();
     const { colors } = useAppTheme();
+    const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
     return (
         <View style={styles.grid}>
             {kinds.map((kind) => {
@@ -27,7 +31,11 @@ export function KindGrid({ kinds, value, isLarge, onChange }: KindGridProps): Re
                         label={t(`polo.play.${kind}`)}
                         selected={value === undefined ? undefined : kind === value}
                         onPress={() => onChange(kind)}
-                        style={[styles.tile, isLarge && styles.large, { backgroundColor: isFilled ? colors.primary : colors.tint }]}
+                        style={[
+                            styles.tile,
+                            isLarge && styles.large,
+                            { minWidth, backgroundColor: isFilled ? colors.primary : colors.tint },
+                        ]}
                     >
                         <Icon name={PLAY_ICONS[kind]} size={isLarge ? 32 : 22} color={ink} />
                         <AppText variant={isLarge ? 'title' : 'smallStrong'} color={ink} centered>
@@ -44,13 +52,13 @@ const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
     tile: {
         flexGrow: 1,
+        flexBasis: 0,
         alignItems: 'center',
         justifyContent: 'center',
         gap: 2,
-        minWidth: 84,
         minHeight: 64,
         padding: 2,
         borderRadius: radius.md,
     },
-    large: { flexBasis: 0, gap: space.xs, minHeight: 104, borderRadius: radius.lg },
+    large: { gap: space.xs, minHeight: 104, borderRadius: radius.lg },
 });

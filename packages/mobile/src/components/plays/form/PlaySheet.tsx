@@ -38,10 +38,12 @@ interface PlaySheetProps extends MatchProps {
     play?: Play;
     onClose: () => void;
     onBack?: () => void;
+    /** Called after a change is saved, just before `onClose`. */
+    onSaved?: () => void;
 }
 
 /** The one form for entering a play live, adding it by hand, and editing it. */
-export function PlaySheet({ session, match, purpose, stamp, kind, play, onClose, onBack }: PlaySheetProps): ReactNode {
+export function PlaySheet({ session, match, purpose, stamp, kind, play, onClose, onBack, onSaved }: PlaySheetProps): ReactNode {
     const { t } = useWords();
     const { confirm } = useDialogs();
     const changes = usePlayChanges(session);
@@ -57,8 +59,9 @@ export function PlaySheet({ session, match, purpose, stamp, kind, play, onClose,
 
     const finish = async (change: Promise<boolean>): Promise<void> => {
         setProgress('saving');
-        if (await change) onClose();
-        else setProgress('tried');
+        if (!(await change)) return setProgress('tried');
+        onSaved?.();
+        onClose();
     };
     const save = ({ unlistedName, ...details }: Answers): void => {
         if (!type || !chosenStamp) return setProgress('tried');
@@ -71,6 +74,10 @@ export function PlaySheet({ session, match, purpose, stamp, kind, play, onClose,
         setAnswers((earlier) => ({ ...earlier, ...given }));
         changes.clearFailure();
         if (savesAtOnce && progress !== 'saving') save({ ...answers, ...given });
+    };
+    const changeTime: typeof setTime = (update) => {
+        setTime(update);
+        changes.clearFailure();
     };
     const leave = async (exit: () => void): Promise<void> => {
         const hasTypedText = (answers.text ?? '') !== (play?.text ?? '') || Boolean(answers.unlistedName);
@@ -119,7 +126,7 @@ export function PlaySheet({ session, match, purpose, stamp, kind, play, onClose,
             onBack={onBack && (() => leave(onBack))}
             footer={footer}
         >
-            {purpose !== 'live' && <TimeFields match={match} time={time} onChange={setTime} />}
+            {purpose !== 'live' && <TimeFields match={match} time={time} onChange={changeTime} />}
             {purpose === 'manual' && (
                 <Field title={t('plays.event')}>
                     <KindGrid kinds={ENTERED_TYPES} value={type} onChange={chooseKind} />

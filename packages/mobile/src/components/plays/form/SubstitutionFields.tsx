@@ -1,17 +1,23 @@
 import { POSITIONS, squadAt } from '@campana/rules';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWords } from '../../../state/settings';
-import { ChoiceGrid } from '../../common';
+import { ChoiceGrid, TextField } from '../../common';
 import { shortName } from '../playerChoices';
 import { Field } from './Field';
 import type { FieldsProps } from './fieldsProps';
 import { PlayerField } from './PlayerField';
-import { SheetTextField } from './SheetTextField';
 import { TeamField } from './TeamField';
 
 export function SubstitutionFields(props: FieldsProps): ReactNode {
     const { t } = useWords();
     const { match, moment, answers, onAnswer } = props;
+    // `answers` reaches a sheet one render late, which would make the cursor jump.
+    const [typedName, setTypedName] = useState(answers.unlistedName ?? '');
+    /** A bench player and a typed name exclude each other. */
+    const setSubstitute = (playerId: string | null, unlistedName: string): void => {
+        setTypedName(unlistedName);
+        onAnswer({ playerId, unlistedName });
+    };
     const squad = answers.side ? squadAt(match, answers.side, moment) : null;
     const positions = POSITIONS.map((position) => {
         const holder = squad?.onField.find((player) => player.position === position);
@@ -36,14 +42,14 @@ export function SubstitutionFields(props: FieldsProps): ReactNode {
                         title={t('plays.field.comesOn')}
                         players={squad.bench}
                         value={answers.playerId}
-                        onChange={(playerId) => onAnswer({ playerId })}
+                        onChange={(playerId) => setSubstitute(playerId, '')}
                     />
-                    <SheetTextField
+                    <TextField
                         label={t('plays.field.unlisted')}
-                        initialText={answers.unlistedName}
+                        value={typedName}
                         autoCapitalize="words"
                         autoCorrect={false}
-                        onChangeText={(unlistedName) => onAnswer({ unlistedName, playerId: null })}
+                        onChangeText={(unlistedName) => setSubstitute(null, unlistedName)}
                     />
                 </>
             )}
