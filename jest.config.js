@@ -4,8 +4,7 @@ const phone = (platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: 'packages/mobile',
-    testMatch: ['**/*.test.ts?(x)'],
-    testPathIgnorePatterns: ['/node_modules/', '/test/db/', '/test/layout/', '/test/state/'],
+    testMatch: ['<rootDir>/test/{screens,services}/**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|standard-navigation|@shopify/flash-list|uuid))'],
 });
@@ -17,9 +16,7 @@ module.exports = {
             displayName: 'node',
             testMatch: [
                 '<rootDir>/packages/rules/**/*.test.ts',
-                '<rootDir>/packages/mobile/test/db/**/*.test.ts',
-                '<rootDir>/packages/mobile/test/layout/**/*.test.ts',
-                '<rootDir>/packages/mobile/test/state/**/*.test.ts',
+                '<rootDir>/packages/mobile/test/!(screens|services)/**/*.test.ts',
                 '<rootDir>/scripts/**/*.test.ts',
             ],
             transform,

@@ -8,13 +8,15 @@ const HAS_WORD = `(instr(tournament_key, ?) OR instr(venue_key, ?)
     OR EXISTS (SELECT 1 FROM teams WHERE match_id = matches.id AND instr(name_key, ?)))`;
 
 /** Selects one row more than the limit, which tells whether another page follows. */
-export function pageQuery({ search, statuses, isClockRunning, after, limit }: MatchQuery): Statement {
+export function buildPageQuery({ search, teamKey, tournamentKey, statuses, isClockRunning, after, limit }: MatchQuery): Statement {
     const conditions: string[] = [];
     const params: SqlValue[] = [];
     const where = (condition: string, ...values: SqlValue[]): void => {
         conditions.push(condition);
         params.push(...values);
     };
+    if (teamKey !== undefined) where('EXISTS (SELECT 1 FROM teams WHERE match_id = matches.id AND name_key = ?)', teamKey);
+    if (tournamentKey !== undefined) where('tournament_key = ?', tournamentKey);
     if (statuses) where(`status IN ${placeholders(statuses)}`, ...statuses);
     if (isClockRunning !== undefined) where('is_clock_running = ?', Number(isClockRunning));
     if (after) where('(date, created_at, id) < (?, ?, ?)', after.date, after.createdAt, after.id);

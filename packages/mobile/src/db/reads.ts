@@ -1,7 +1,7 @@
 import type { Match } from '@campana/rules';
 import type { Row, SqlConnection } from './connection';
 import { matchFrom, settingsFrom, type MatchRows } from './fromRows';
-import { pageQuery } from './pageQuery';
+import { buildPageQuery } from './pageQuery';
 import { RowReader } from './rowReader';
 import type { AppSettings } from './settings';
 import { placeholders } from './statements';
@@ -41,7 +41,7 @@ export async function readMatch(connection: SqlConnection, id: string): Promise<
 }
 
 export async function readPage(connection: SqlConnection, query: MatchQuery): Promise<MatchPage> {
-    const { sql, params } = pageQuery(query);
+    const { sql, params } = buildPageQuery(query);
     const found = await connection.getAllAsync<MatchRow>(sql, params);
     const last = found.length > query.limit ? found[query.limit - 1] : undefined;
     const next = last ? { date: last.date, createdAt: last.created_at, id: last.id } : null;

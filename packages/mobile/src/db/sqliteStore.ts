@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { SqlConnection, Statement } from './connection';
+import { readKnownNames } from './knownNames';
 import { prepareDatabase } from './prepareDatabase';
 import { readMatch, readPage, readSettings } from './reads';
 import { insertRows, runAtomically } from './statements';
@@ -25,6 +26,7 @@ export async function openSqliteStore(connection: SqlConnection): Promise<MatchS
         save: (match, previous) => write(() => (previous ? updateMatch(match, previous) : insertMatch(match))),
         delete: (id) => write(() => deleteMatch(id)),
         list: (query) => queue.runExclusive(() => readPage(connection, query)),
+        listNames: (kind) => queue.runExclusive(() => readKnownNames(connection, kind)),
         loadSettings: () => queue.runExclusive(() => readSettings(connection)),
         saveSettings: (settings) => write(() => insertRows('INSERT OR REPLACE', 'settings', [settingsRow(settings)])),
     };

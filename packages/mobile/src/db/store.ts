@@ -4,6 +4,10 @@ import type { AppSettings } from './settings';
 export interface MatchFilter {
     /** Words to find in the teams, tournament or venue, whatever their letter case or accents. */
     search?: string;
+    /** The `nameKey` of either team. */
+    teamKey?: string;
+    /** The `nameKey` of the tournament. */
+    tournamentKey?: string;
     statuses?: readonly MatchStatus[];
     isClockRunning?: boolean;
 }
@@ -25,12 +29,29 @@ export interface MatchPage {
     next: PageCursor | null;
 }
 
+export type NameKind = 'team' | 'player' | 'tournament' | 'venue' | 'official';
+
+/** A name in the stored matches. Its spelling, colour and handicap are those of its latest match. */
+export interface KnownName {
+    readonly key: string;
+    readonly name: string;
+    /** Null for every kind but a team. */
+    readonly colorHex: string | null;
+    /** Null for every kind but a player, and where unknown. */
+    readonly handicap: number | null;
+    readonly lastDate: string;
+    /** Finished matches, without the abandoned ones. */
+    readonly playedCount: number;
+}
+
 export interface MatchStore {
     load(id: string): Promise<Match | null>;
     /** Writes, in one transaction, what differs from `previous`: the match as last saved, or null for a new one. */
     save(match: Match, previous: Match | null): Promise<void>;
     delete(id: string): Promise<void>;
     list(query: MatchQuery): Promise<MatchPage>;
+    /** Most recently used first. */
+    listNames(kind: NameKind): Promise<KnownName[]>;
     loadSettings(): Promise<AppSettings | null>;
     saveSettings(settings: AppSettings): Promise<void>;
 }

@@ -124,4 +124,45 @@ describe.each([
         );
         expect(await listed({ search })).toEqual(ids);
     });
+
+    describe('with names spelled in two ways', () => {
+        const olderSetup = { date: '2026-05-01', chukkerCount: 1, tournament: 'copa republica', officials: ['ana paz'] };
+        const older = new MatchDriver({ ...olderSetup, teams: teams('EL  NANDU', 'Oakmere') }, 'older').withLineups();
+        const newerSetup = { date: '2026-06-01', tournament: 'Copa República', venue: 'Pilar', officials: ['', 'Ana Paz'] };
+        const newer = new MatchDriver({ ...newerSetup, teams: teams('Los Sauces', 'El Ñandú') }, 'newer');
+        older.playChukker('A').do({ type: 'finishMatch' });
+        newer.withLineups({ A: [9], B: [] });
+
+        beforeEach(() => add(newer.match, older.match));
+
+        it('filters by team, on either side', async () => {
+            expect(await listed({ teamKey: 'elnandu' })).toEqual(['newer-1', 'older-1']);
+            expect(await listed({ teamKey: 'oakmere' })).toEqual(['older-1']);
+        });
+
+        it('filters by the whole name of a tournament', async () => {
+            expect(await listed({ tournamentKey: 'coparepublica' })).toEqual(['newer-1', 'older-1']);
+            expect(await listed({ tournamentKey: 'copa' })).toEqual([]);
+        });
+
+        it('lists each team once, with its latest spelling and colour', async () => {
+            expect(await store.listNames('team')).toMatchObject([
+                { key: 'elnandu', name: 'El Ñandú', colorHex: '#000000', lastDate: '2026-06-01', playedCount: 1 },
+                { name: 'Los Sauces', playedCount: 0 },
+                { name: 'Oakmere', lastDate: '2026-05-01', playedCount: 1 },
+            ]);
+        });
+
+        it('lists a player with their latest handicap', async () => {
+            expect((await store.listNames('player'))[0]).toMatchObject({ name: 'Player A1', handicap: 9 });
+        });
+
+        it.each([
+            ['tournament', 'Copa República'],
+            ['venue', 'Pilar'],
+            ['official', 'Ana Paz'],
+        ] as const)('lists each %s once, and no blank', async (kind, name) => {
+            expect(await store.listNames(kind)).toMatchObject([{ name }]);
+        });
+    });
 });

@@ -1,7 +1,8 @@
 import { isClockRunning, nameKey, type Match } from '@campana/rules';
+import { mergeSpellings } from '../../src/db/knownNames';
 import { searchKeys } from '../../src/db/search';
 import type { AppSettings } from '../../src/db/settings';
-import type { MatchFilter, MatchPage, MatchQuery, MatchStore, PageCursor } from '../../src/db/store';
+import type { MatchFilter, MatchPage, MatchQuery, MatchStore, NameKind, PageCursor } from '../../src/db/store';
 
 const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);
 
@@ -11,10 +12,28 @@ const newestFirst = (a: PageCursor, b: PageCursor) =>
 function passes(match: Match, filter: MatchFilter) {
     const names = [match.teams.A.name, match.teams.B.name, match.tournament, match.venue].map(nameKey);
     return (
+        (filter.teamKey === undefined || names.slice(0, 2).includes(filter.teamKey)) &&
+        (filter.tournamentKey === undefined || filter.tournamentKey === nameKey(match.tournament)) &&
         (filter.statuses?.includes(match.status) ?? true) &&
         (filter.isClockRunning === undefined || filter.isClockRunning === isClockRunning(match)) &&
         searchKeys(filter.search).every((key) => names.some((name) => name.includes(key)))
     );
+}
+
+function listSpellings(match: Match, kind: NameKind) {
+    const teams = Object.values(match.teams);
+    const entries: Record<NameKind, { name: string; colorHex?: string; handicap?: number | null }[]> = {
+        team: teams,
+        player: teams.flatMap((team) => team.players),
+        tournament: [{ name: match.tournament }],
+        venue: [{ name: match.venue }],
+        official: match.officials.map((name) => ({ name })),
+    };
+    const playedCount = Number(match.status === 'finished' && !match.isAbandoned);
+    return entries[kind]
+        .filter(({ name }) => name !== '')
+        .map(({ name, colorHex = null, handicap = null }) => ({ name, colorHex, handicap, lastDate: match.date, playedCount }))
+        .sort((a, b) => compareText(a.name, b.name));
 }
 
 export class MemoryStore implements MatchStore {
@@ -66,6 +85,10 @@ export class MemoryStore implements MatchStore {
             unreadableIds: [],
             next: last ? { date: last.date, createdAt: last.createdAt, id: last.id } : null,
         };
+    }
+
+    async listNames(kind: NameKind) {
+        return mergeSpellings([...this.matches.values()].sort(newestFirst).flatMap((match) => listSpellings(match, kind)));
     }
 
     async loadSettings() {
