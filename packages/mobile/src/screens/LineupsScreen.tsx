@@ -13,10 +13,12 @@ import { withMatch } from '../components/shell/withMatch';
 import { goBack, homeHref, matchHref } from '../state/navigation';
 import { useWords } from '../state/settings';
 import { useCommands } from '../state/useCommands';
+import { useKnownNames } from '../state/useKnownNames';
 
 export const LineupsScreen = withMatch(function Lineups({ session, match }) {
     const { t } = useWords();
     const { run, failure } = useCommands(session);
+    const knownPlayers = useKnownNames('player').data;
     const [submission, setSubmission] = useState<{ startsMatch: boolean; isSaved: boolean } | null>(null);
     const isSetup = submission?.startsMatch ?? match.status === 'setup';
 
@@ -47,7 +49,7 @@ export const LineupsScreen = withMatch(function Lineups({ session, match }) {
 
     const cards = bySide((side) => {
         const { name, colorHex } = match.teams[side];
-        return <TeamCard session={session} form={form} side={side} name={name} colorHex={colorHex} />;
+        return <TeamCard session={session} form={form} side={side} name={name} colorHex={colorHex} knownPlayers={knownPlayers} />;
     });
 
     return (

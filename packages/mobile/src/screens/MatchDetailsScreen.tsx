@@ -1,14 +1,17 @@
-import { hasFullLineups, hasPlayBegun, setupOf, type Command, type Match, type MatchSetup } from '@campana/rules';
+import { bySide, hasFullLineups, hasPlayBegun, setupOf, type Command, type Match, type MatchSetup } from '@campana/rules';
 import { router } from 'expo-router';
+import { loadLastLineups } from '../components/setup/loadLastLineups';
 import { MissingPlayers } from '../components/setup/MissingPlayers';
 import { SetupForm } from '../components/setup/SetupForm';
 import { withMatch } from '../components/shell/withMatch';
+import { useCore } from '../state/core';
 import { goBack, homeHref, matchHref } from '../state/navigation';
 import { useWords } from '../state/settings';
 import { useCommands } from '../state/useCommands';
 
 export const MatchDetailsScreen = withMatch(function MatchDetails({ session, match }) {
     const { t } = useWords();
+    const { library } = useCore();
     const { run, failure, clearFailure } = useCommands(session);
     // A match still in set-up goes on to Line-ups anyway, which asks for the names itself.
     const lacksPlayers = match.status !== 'setup' && !hasFullLineups(match);
@@ -16,11 +19,15 @@ export const MatchDetailsScreen = withMatch(function MatchDetails({ session, mat
         clearFailure();
         router.push(matchHref(match.id, 'lineups'));
     };
-    const saveSetup = (setup: MatchSetup): Promise<Match | null> => {
-        const edit: Command = { type: 'editSetup', setup };
-        const switchesToHandicap = match.format === 'open' && setup.format === 'handicap';
+    const saveSetup = async (setup: MatchSetup, selectedTeamKeys: readonly string[]): Promise<Match | null> => {
+        const commands: Command[] = [{ type: 'editSetup', setup }];
+        if (match.status === 'setup') {
+            const lastLineups = await loadLastLineups(library.store, setup, selectedTeamKeys);
+            commands.push({ type: 'setLineups', lineups: bySide((side) => lastLineups[side] ?? match.teams[side].players) });
+        }
         // Once play has begun the start is frozen, so the switch has to request it from the line-ups.
-        return switchesToHandicap ? run(edit, { type: 'setHandicapStart', start: null }) : run(edit);
+        if (match.format === 'open' && setup.format === 'handicap') commands.push({ type: 'setHandicapStart', start: null });
+        return run(...commands);
     };
     return (
         <SetupForm

@@ -1,23 +1,40 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { Button, FLOATING_BUTTON_ROOM, FloatingButton, Placeholder, Screen } from '../components/common';
+import { useState, type ReactNode } from 'react';
+import { Button, FLOATING_BUTTON_ROOM, FloatingButton, IconButton, Placeholder, Screen } from '../components/common';
 import { MatchList } from '../components/matches/MatchList';
+import { SearchField } from '../components/matches/SearchField';
 import { useWords } from '../state/settings';
 import { useMatchList } from '../state/useMatchList';
 
 export function MatchesScreen(): ReactNode {
     const { t } = useWords();
-    const list = useMatchList();
+    // Null while the search field is closed.
+    const [searchText, setSearchText] = useState<string | null>(null);
+    const list = useMatchList(searchText?.trim() ?? '');
+    const isSearching = searchText !== null;
+    const hasMatches = list.pages.length > 0 && !list.isEmpty;
+
     const newMatch = { label: t('matches.newMatch'), icon: 'plus', onPress: (): void => router.navigate('/match/new') } as const;
-    const empty = (
+    const noMatches = (
         <Placeholder icon="scoreboard" title={t('matches.empty.title')} message={t('matches.empty.message')}>
             <Button kind="accent" {...newMatch} />
         </Placeholder>
     );
+    const noResults = <Placeholder icon="magnify" title={t('matches.search.empty')} message={t('matches.search.emptyMessage')} />;
+    const searchButton = isSearching ? (
+        <IconButton icon="close" label={t('matches.search.close')} onPress={() => setSearchText(null)} />
+    ) : (
+        <IconButton icon="magnify" label={t('matches.search.open')} onPress={() => setSearchText('')} />
+    );
     return (
-        <Screen title="Campana" scrolls={false}>
-            <MatchList list={list} empty={empty} bottomRoom={FLOATING_BUTTON_ROOM} />
-            {list.pages.length > 0 && !list.isEmpty && <FloatingButton {...newMatch} />}
+        <Screen
+            title="Campana"
+            scrolls={false}
+            actions={(isSearching || hasMatches) && searchButton}
+            hero={isSearching && <SearchField value={searchText} onChangeText={setSearchText} />}
+        >
+            <MatchList list={list} empty={list.search === '' ? noMatches : noResults} bottomRoom={FLOATING_BUTTON_ROOM} />
+            {hasMatches && !isSearching && <FloatingButton {...newMatch} />}
         </Screen>
     );
 }

@@ -1,6 +1,5 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo } from 'react';
-import type { MatchFilter } from '../db/store';
 import { useCore } from './core';
 import { MatchPager, type MatchPages } from './MatchPager';
 import { useSignal } from './signal';
@@ -12,20 +11,21 @@ export interface PagedMatches extends MatchPages {
     readonly retry: () => void;
 }
 
-/** Follows the stored matches while its screen is on top, and catches up on return. `filter` must be memoised. */
-export function useMatchList(filter?: MatchFilter): PagedMatches {
+/** Follows the stored matches while its screen is on top, and catches up on return. */
+export function useMatchList(search: string): PagedMatches {
     const { library } = useCore();
-    const pager = useMemo(() => new MatchPager(library, filter), [library, filter]);
-    const { pages, hasFailed } = useSignal(pager.state);
+    const pager = useMemo(() => new MatchPager(library), [library]);
+    const state = useSignal(pager.state);
+    const { pages, hasFailed } = state;
 
     useFocusEffect(
         useCallback(() => {
-            void pager.update();
+            void pager.setSearch(search);
             return library.revision.subscribe(pager.update);
-        }, [library, pager])
+        }, [library, pager, search])
     );
 
     const hasRows = pages.some(({ matches, unreadableIds }) => matches.length + unreadableIds.length > 0);
     const isEmpty = pages.length > 0 && !hasRows && !hasFailed;
-    return { pages, hasFailed, isEmpty, loadMore: pager.loadMore, retry: pager.update };
+    return { ...state, isEmpty, loadMore: pager.loadMore, retry: pager.update };
 }

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { useServices } from '../../services/services';
 import { useCore } from '../../state/core';
 import { useDialogs } from '../../state/dialogs';
+import { resumeRecentMatch } from '../../state/resumeRecentMatch';
 import { useSettings, useWords } from '../../state/settings';
 import { useSignal } from '../../state/signal';
 import { ActiveMatch, type ClockedMatch } from './ActiveMatch';
@@ -34,7 +35,8 @@ function MissedBellToast({ session }: ClockedMatch): ReactNode {
 /** Ties the clock to the device: the foreground, the loaded sounds and the lit screen. */
 export function MatchVigil(): ReactNode {
     const { sound, keepAwake } = useServices();
-    const { timekeeper } = useCore();
+    const core = useCore();
+    const { timekeeper } = core;
     const settings = useSettings();
     const isForeground = useSyncExternalStore(watchAppState, isInForeground);
     const isMatchOn = useSignal(timekeeper.active) !== null && isForeground;
@@ -52,6 +54,11 @@ export function MatchVigil(): ReactNode {
             timekeeper.setAwake(false);
         };
     }, [timekeeper, sound]);
+
+    useEffect(() => {
+        // A failed read costs only the header's shortcut, and the match list reports it.
+        resumeRecentMatch(core).catch(() => undefined);
+    }, [core]);
 
     useEffect(() => {
         if (isMatchOn && settings.sound) sound.prepare();

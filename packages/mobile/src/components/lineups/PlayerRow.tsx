@@ -2,12 +2,14 @@ import { LIMITS, POSITIONS, type Side } from '@campana/rules';
 import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { KnownName } from '../../db/store';
 import { useWords } from '../../state/settings';
 import { space, useAppTheme } from '../../styles/theme';
 import { AppText, IconButton, TextField, type TextFieldProps } from '../common';
 import { HandicapField } from './HandicapField';
 import { PROBLEM_TEXTS, type Problem } from './lineupProblems';
 import type { LineupForm } from './lineupValues';
+import { PlayerSuggestions } from './PlayerSuggestions';
 import { ShirtNumber } from './ShirtNumber';
 
 const SHIRT_NUMBERS_FROM = 360;
@@ -18,10 +20,14 @@ interface PlayerRowProps {
     index: number;
     teamName: string;
     teamColor: string;
+    /** Set only on the row whose name field had focus last. */
+    knownPlayers: readonly KnownName[] | undefined;
+    onFocusName: (index: number) => void;
     onRemove: (index: number) => void;
 }
 
-export const PlayerRow = memo(function PlayerRow({ form, side, index, teamName, teamColor, onRemove }: PlayerRowProps): ReactNode {
+export const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactNode {
+    const { form, side, index, teamName, teamColor, knownPlayers, onFocusName, onRemove } = props;
     const { t } = useWords();
     const { colors } = useAppTheme();
     const { width } = useWindowDimensions();
@@ -73,10 +79,14 @@ export const PlayerRow = memo(function PlayerRow({ form, side, index, teamName, 
                     autoComplete="off"
                     autoCorrect={false}
                     containerStyle={styles.name}
+                    onFocus={() => onFocusName(index)}
                     {...propsOf(name, 'name')}
                 />
                 <HandicapField place={place} playerName={name.field.value} {...propsOf(handicap, 'handicap')} />
             </View>
+            {knownPlayers && (
+                <PlayerSuggestions form={form} path={`${side}.${index}`} fieldLabel={role} knownPlayers={knownPlayers} />
+            )}
             {problems.map((problem) => (
                 <AppText key={problem} role="alert" variant="small" tone="error">
                     {t(PROBLEM_TEXTS[problem], { ...LIMITS, place: role })}

@@ -2,6 +2,7 @@ import { LIMITS, POSITIONS, type Side, type Team } from '@campana/rules';
 import { Fragment, memo, useCallback, useState, type ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import type { KnownName } from '../../db/store';
 import { describeRefusal } from '../../i18n/describeRefusal';
 import { useCore } from '../../state/core';
 import type { MatchSession } from '../../state/MatchSession';
@@ -16,14 +17,16 @@ interface TeamCardProps extends Pick<Team, 'name' | 'colorHex'> {
     session: MatchSession;
     form: LineupForm;
     side: Side;
+    knownPlayers: readonly KnownName[] | undefined;
 }
 
-export const TeamCard = memo(function TeamCard({ session, form, side, name, colorHex }: TeamCardProps): ReactNode {
+export const TeamCard = memo(function TeamCard({ session, form, side, name, colorHex, knownPlayers }: TeamCardProps): ReactNode {
     const words = useWords();
     const { t } = words;
     const { timekeeper } = useCore();
     const { fields, append, remove } = useFieldArray({ control: form.control, name: side });
     const [refusal, setRefusal] = useState<string | null>(null);
+    const [focusedIndex, setFocusedIndex] = useState<number | null>(null);
 
     const addSubstitute = (): void => {
         const isFull = fields.length >= POSITIONS.length + LIMITS.substitutes;
@@ -39,6 +42,7 @@ export const TeamCard = memo(function TeamCard({ session, form, side, name, colo
             const lineups = { ...playersOf(match), [side]: match.teams[side].players.filter(({ id }) => id !== playerId) };
             const verdict = timekeeper.preview(session, [{ type: 'setLineups', lineups }]);
             setRefusal(verdict.ok ? null : describeRefusal(match, verdict.refusal, words));
+            setFocusedIndex(null);
             if (verdict.ok) remove(index);
         },
         [session, form, side, timekeeper, words, remove]
@@ -56,6 +60,8 @@ export const TeamCard = memo(function TeamCard({ session, form, side, name, colo
                         index={index}
                         teamName={name}
                         teamColor={colorHex}
+                        knownPlayers={index === focusedIndex ? knownPlayers : undefined}
+                        onFocusName={setFocusedIndex}
                         onRemove={removeSubstitute}
                     />
                 </Fragment>

@@ -1,6 +1,6 @@
 import type { Match } from '@campana/rules';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../state/settings';
 import type { PagedMatches } from '../../state/useMatchList';
@@ -34,6 +34,8 @@ export function MatchList({ list, empty, bottomRoom = space.md }: MatchListProps
     const { askToDelete, failure } = useDeleteMatch();
     const [optionsFor, setOptionsFor] = useState<Match | null>(null);
     const items = useMemo(() => listItems(list.pages, today), [list.pages, today]);
+    const listRef = useRef<FlashListRef<ListItem>>(null);
+    useEffect(() => listRef.current?.scrollToTop(), [list.search]);
 
     const renderItem = useCallback<ListRenderItem<ListItem>>(
         ({ item }) => (
@@ -72,7 +74,9 @@ export function MatchList({ list, empty, bottomRoom = space.md }: MatchListProps
             )}
             <RestWhileCovered>
                 <FlashList
+                    ref={listRef}
                     testID="match-list"
+                    keyboardShouldPersistTaps="handled"
                     data={items}
                     renderItem={renderItem}
                     keyExtractor={keyOf}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { Controller, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../state/settings';
 import { space, useAppTheme } from '../../styles/theme';
 import { AppText, Card, Icon } from '../common';
+import { LastChukkerPicker } from './LastChukkerPicker';
 import { NumberStepper } from './NumberStepper';
 import { CLOCK_NUMBERS, numberError, NUMBERS, type ClockNumber } from './numberText';
 import type { SetupValues } from './setupValues';
@@ -59,6 +60,10 @@ export function ClockCard({ isFixed }: { isFixed: boolean }): ReactNode {
                     readOnly={isFixed && name !== 'intervalSeconds'}
                 />
             ))}
+            <Controller<SetupValues, 'lastChukkerGrace'>
+                name="lastChukkerGrace"
+                render={({ field: { value, onChange } }) => <LastChukkerPicker value={value} onChange={onChange} />}
+            />
         </Card>
     );
 }

@@ -19,8 +19,8 @@ interface SetupFormProps {
     proNotice?: ReactNode;
     action: Pick<ButtonProps, 'label' | 'icon' | 'trailingIcon'>;
     error: string | undefined;
-    /** Resolves to the saved match, or to null with `error` set. */
-    save: (setup: MatchSetup) => Promise<Match | null>;
+    /** Resolves to the saved match, or to null with `error` set. `selectedTeamKeys` are the teams chosen from suggestions. */
+    save: (setup: MatchSetup, selectedTeamKeys: readonly string[]) => Promise<Match | null>;
     onSaved: (match: Match) => void;
 }
 
@@ -31,6 +31,8 @@ export function SetupForm(props: SetupFormProps): ReactNode {
     const form = useForm<SetupValues>({ defaultValues: toValues(initial), mode: 'onChange' });
     const { isDirty, isSubmitting } = form.formState;
     const [saved, setSaved] = useState<Match | null>(null);
+    const [selectedTeamKeys, setSelectedTeamKeys] = useState<readonly string[]>([]);
+    const [hasStoreFailed, setHasStoreFailed] = useState(false);
     // A second tap can land before the button has been drawn as busy.
     const isTaken = useRef(false);
 
@@ -46,14 +48,18 @@ export function SetupForm(props: SetupFormProps): ReactNode {
         form.handleSubmit(async (values) => {
             if (isTaken.current) return;
             isTaken.current = true;
-            const match = await save(fromValues(values, words));
+            setHasStoreFailed(false);
+            const match = await save(fromValues(values, words), selectedTeamKeys).catch(() => {
+                setHasStoreFailed(true);
+                return null;
+            });
             isTaken.current = match !== null;
             setSaved(match);
         })();
 
     const footer = (
         <>
-            <InlineError message={error} />
+            <InlineError message={hasStoreFailed ? words.t('common.saveFailed') : error} />
             <Button kind="accent" busy={isSubmitting} onPress={submit} {...action} />
         </>
     );
@@ -69,7 +75,10 @@ export function SetupForm(props: SetupFormProps): ReactNode {
                     </>
                 )}
             />
-            <TeamsCard next={isClockFixed ? 'intervalSeconds' : 'chukkerCount'} />
+            <TeamsCard
+                next={isClockFixed ? 'intervalSeconds' : 'chukkerCount'}
+                onSelectKnownTeam={(teamKey) => setSelectedTeamKeys([...selectedTeamKeys, teamKey])}
+            />
             <ClockCard isFixed={isClockFixed} />
         </>
     );

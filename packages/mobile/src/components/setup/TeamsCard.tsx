@@ -1,15 +1,15 @@
 import { nameKey, type Side } from '@campana/rules';
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useWords } from '../../state/settings';
-import { space } from '../../styles/theme';
+import { useKnownNames } from '../../state/useKnownNames';
 import { Card, Tap } from '../common';
 import { ColorSheet } from './ColorSheet';
 import { colorName } from './colorText';
 import { ColorTile } from './ColorTile';
 import { FormatPicker } from './FormatPicker';
-import { NameField } from './NameField';
+import { NameField, type NameFieldProps } from './NameField';
 import { teamName, type SetupValues } from './setupValues';
 import type { TypedPath } from './useReturnKey';
 
@@ -32,45 +32,43 @@ function ColorField({ side }: { side: Side }): ReactNode {
     );
 }
 
-export function TeamsCard({ next }: { next: TypedPath }): ReactNode {
+interface TeamsCardProps {
+    next: TypedPath;
+    onSelectKnownTeam: (teamKey: string) => void;
+}
+
+export function TeamsCard({ next, onSelectKnownTeam }: TeamsCardProps): ReactNode {
     const words = useWords();
     const { t } = words;
-    const sameNameError = ({ teams }: SetupValues): string | undefined => {
-        const keyOf = (side: Side): string => nameKey(teamName(teams[side].name, side, words));
-        return keyOf('A') === keyOf('B') ? t('setup.teams.sameName') : undefined;
+    const { control, setValue } = useFormContext<SetupValues>();
+    const [nameA, nameB] = useWatch({ control, name: ['teams.A.name', 'teams.B.name'] });
+    const knownTeams = useKnownNames('team').data;
+
+    const checkNamesDiffer = ({ teams }: SetupValues): string | undefined => {
+        const getKey = (side: Side): string => nameKey(teamName(teams[side].name, side, words));
+        return getKey('A') === getKey('B') ? t('setup.teams.sameName') : undefined;
     };
+    const getFieldProps = (side: Side): NameFieldProps => ({
+        name: `teams.${side}.name`,
+        label: t('setup.teams.name', { side }),
+        testID: `team-${side.toLowerCase()}-name`,
+        knownNames: knownTeams,
+        accessory: <ColorField side={side} />,
+        onSelectSuggestion: ({ key, colorHex }) => {
+            if (colorHex !== null) setValue(`teams.${side}.colorHex`, colorHex);
+            onSelectKnownTeam(key);
+        },
+    });
     return (
         <Card title={t('setup.teams.title')}>
-            <View style={styles.team}>
-                <NameField
-                    name="teams.A.name"
-                    next="teams.B.name"
-                    affects="teams.B.name"
-                    label={t('setup.teams.name', { side: 'A' })}
-                    testID="team-a-name"
-                    containerStyle={styles.name}
-                />
-                <ColorField side="A" />
-            </View>
-            <View style={styles.team}>
-                <NameField
-                    name="teams.B.name"
-                    next={next}
-                    check={sameNameError}
-                    label={t('setup.teams.name', { side: 'B' })}
-                    testID="team-b-name"
-                    containerStyle={styles.name}
-                />
-                <ColorField side="B" />
-            </View>
+            <NameField {...getFieldProps('A')} next="teams.B.name" affects="teams.B.name" excludedNames={[nameB]} />
+            <NameField {...getFieldProps('B')} next={next} check={checkNamesDiffer} excludedNames={[nameA]} />
             <FormatPicker />
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    team: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-    name: { flex: 1 },
     // Level with the field's outline, which starts below its floating label.
     color: { marginTop: 6 },
 });

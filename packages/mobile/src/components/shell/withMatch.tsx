@@ -46,13 +46,13 @@ function Opening({ id }: { id: string }): ReactNode {
     );
 }
 
-/** Gives a screen the match that its route names, and takes care of the loading, missing and unreadable states. */
-export function withMatch(MatchScreen: ComponentType<MatchProps>): ComponentType {
+/** Passes the match whose id is in the route parameter `paramName`, and renders the loading, missing and unreadable states. */
+export function withMatch(MatchScreen: ComponentType<MatchProps>, paramName = 'id'): ComponentType {
     function Opened({ session }: Pick<MatchProps, 'session'>): ReactNode {
         return <MatchScreen session={session} match={useSignal(session.saved)} />;
     }
     return function MatchRoute() {
-        const { id } = useLocalSearchParams<{ id: string }>();
+        const id = String(useLocalSearchParams()[paramName]);
         const session = useSignal(useCore().library.sessions).find((open) => open.id === id);
         return session ? <Opened key={id} session={session} /> : <Opening key={id} id={id} />;
     };

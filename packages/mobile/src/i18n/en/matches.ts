@@ -15,6 +15,14 @@ export const matches = {
         draw: 'Finished · draw',
         abandoned: 'Abandoned',
     },
+    search: {
+        open: 'Search',
+        close: 'Close search',
+        hint: 'Team, tournament or venue',
+        empty: 'No match found',
+        emptyMessage: 'Try fewer words, or just part of a name.',
+    },
+    rematch: 'Rematch',
     options: 'Options for %{match}',
     delete: {
         action: 'Delete match',

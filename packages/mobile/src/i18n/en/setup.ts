@@ -45,6 +45,11 @@ export const setup = {
         title: 'Clock',
         fixed: 'Play has begun, so the chukkers, their length and the grace are fixed.',
     },
+    lastChukker: {
+        label: 'Grace in the last chukker',
+        ifTied: { label: 'Only if tied', detail: 'Otherwise its first bell ends the match.' },
+        always: { label: 'Always', detail: 'As in the United States.' },
+    },
     numbers: {
         chukkerCount: 'Chukkers',
         chukkerSeconds: 'Chukker length',
@@ -61,6 +66,7 @@ export const setup = {
     decrease: 'Decrease: %{label}',
     increase: 'Increase: %{label}',
     details: { title: 'Details', tournament: 'Tournament', venue: 'Venue', date: 'Date' },
+    useSuggestion: 'Use %{name} for %{field}',
     officials: 'Officials',
     tooLong: 'At most %{limit} characters. This has %{length}.',
     unsaved: { title: 'Discard your changes?', message: 'What you entered here has not been saved.', discard: 'Discard' },

@@ -17,6 +17,14 @@ export const matches: typeof english = {
         draw: 'Terminado · empate',
         abandoned: 'Suspendido',
     },
+    search: {
+        open: 'Buscar',
+        close: 'Cerrar la búsqueda',
+        hint: 'Equipo, torneo o sede',
+        empty: 'No se encontró ningún partido',
+        emptyMessage: 'Prueba con menos palabras, o con parte de un nombre.',
+    },
+    rematch: 'Revancha',
     options: 'Opciones de %{match}',
     delete: {
         action: 'Eliminar partido',

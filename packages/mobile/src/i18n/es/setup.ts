@@ -47,6 +47,11 @@ export const setup: typeof english = {
         title: 'Reloj',
         fixed: 'El juego ya empezó: los chukkers, su duración y el tiempo adicional quedan fijos.',
     },
+    lastChukker: {
+        label: 'Tiempo adicional en el último chukker',
+        ifTied: { label: 'Solo si empatan', detail: 'Si no, la primera campana termina el partido.' },
+        always: { label: 'Siempre', detail: 'Como en los Estados Unidos.' },
+    },
     numbers: {
         chukkerCount: 'Chukkers',
         chukkerSeconds: 'Duración del chukker',
@@ -63,6 +68,7 @@ export const setup: typeof english = {
     decrease: 'Reducir: %{label}',
     increase: 'Aumentar: %{label}',
     details: { title: 'Datos', tournament: 'Torneo', venue: 'Sede', date: 'Fecha' },
+    useSuggestion: 'Usar %{name} en %{field}',
     officials: 'Autoridades',
     tooLong: 'Como máximo %{limit} caracteres. Aquí hay %{length}.',
     unsaved: { title: '¿Descartar los cambios?', message: 'Lo que escribiste aquí no se ha guardado.', discard: 'Descartar' },
