@@ -3,6 +3,8 @@ import { fonts } from '@campana/mobile/src/styles/typography';
 import { useRef, type CSSProperties, type ReactNode } from 'react';
 import { BrowserShareSheet, MAX_SHEET_WIDTH, useSheetWidth, type SheetContext } from './BrowserShareSheet';
 
+const MAX_PREVIEW_LENGTH = 5000;
+
 const LABELS = {
     en: { download: 'Download', print: 'Save as PDF', copy: 'Copy' },
     es: { download: 'Descargar', print: 'Guardar como PDF', copy: 'Copiar' },
@@ -50,6 +52,21 @@ export function TextPreview({ message, ...sheet }: SheetContext & { message: str
         >
             <pre data-testid="shared-text" tabIndex={0} style={{ ...styles.scroller, ...styles.text }}>
                 {message}
+            </pre>
+        </BrowserShareSheet>
+    );
+}
+
+export function TextFilePreview({
+    uri,
+    text,
+    ...sheet
+}: SheetContext & { fileName: string; uri: string; text: string }): ReactNode {
+    const label = LABELS[sheet.words.language].download;
+    return (
+        <BrowserShareSheet {...sheet} action={{ icon: 'download', label, onPress: () => downloadFile(sheet.fileName, uri) }}>
+            <pre tabIndex={0} style={{ ...styles.scroller, ...styles.text, overflowWrap: 'anywhere' }}>
+                {text.length > MAX_PREVIEW_LENGTH ? `${text.slice(0, MAX_PREVIEW_LENGTH)}…` : text}
             </pre>
         </BrowserShareSheet>
     );

@@ -56,6 +56,11 @@ export async function readPage(connection: SqlConnection, query: MatchQuery): Pr
     return page;
 }
 
+export async function readMatchCount(connection: SqlConnection): Promise<number> {
+    const [row] = await connection.getAllAsync<{ match_count: number }>('SELECT count(*) AS match_count FROM matches', []);
+    return row?.match_count ?? 0;
+}
+
 export async function readSettings(connection: SqlConnection): Promise<AppSettings | null> {
     const [row] = await connection.getAllAsync<Row>('SELECT * FROM settings', []);
     try {

@@ -2,7 +2,8 @@ import { Mutex } from 'async-mutex';
 import type { SqlConnection, Statement } from './connection';
 import { readKnownNames } from './knownNames';
 import { prepareDatabase } from './prepareDatabase';
-import { readMatch, readPage, readSettings } from './reads';
+import { readMatch, readMatchCount, readPage, readSettings } from './reads';
+import { replaceMatches } from './replaceMatches';
 import { insertRows, runAtomically } from './statements';
 import type { MatchStore } from './store';
 import { settingsRow } from './toRows';
@@ -24,8 +25,10 @@ export async function openSqliteStore(connection: SqlConnection): Promise<MatchS
     return {
         load: (id) => queue.runExclusive(() => readMatch(connection, id)),
         save: (match, previous) => write(() => (previous ? updateMatch(match, previous) : insertMatch(match))),
+        saveAll: (matches, onProgress) => queue.runExclusive(() => replaceMatches(connection, matches, onProgress)),
         delete: (id) => write(() => deleteMatch(id)),
         list: (query) => queue.runExclusive(() => readPage(connection, query)),
+        countMatches: () => queue.runExclusive(() => readMatchCount(connection)),
         listNames: (kind) => queue.runExclusive(() => readKnownNames(connection, kind)),
         loadSettings: () => queue.runExclusive(() => readSettings(connection)),
         saveSettings: (settings) => write(() => insertRows('INSERT OR REPLACE', 'settings', [settingsRow(settings)])),

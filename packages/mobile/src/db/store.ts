@@ -44,12 +44,19 @@ export interface KnownName {
     readonly playedCount: number;
 }
 
+/** Receives the completed fraction of a task, from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
 export interface MatchStore {
     load(id: string): Promise<Match | null>;
     /** Writes, in one transaction, what differs from `previous`: the match as last saved, or null for a new one. */
     save(match: Match, previous: Match | null): Promise<void>;
+    /** Writes all of `matches` in one transaction. Each replaces any stored match with the same id. */
+    saveAll(matches: readonly Match[], onProgress?: ProgressListener): Promise<void>;
     delete(id: string): Promise<void>;
     list(query: MatchQuery): Promise<MatchPage>;
+    /** Includes unreadable matches. */
+    countMatches(): Promise<number>;
     /** Most recently used first. */
     listNames(kind: NameKind): Promise<KnownName[]>;
     loadSettings(): Promise<AppSettings | null>;

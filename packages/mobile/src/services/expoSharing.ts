@@ -4,12 +4,23 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import type { SharedFile, Sharing } from './sharing';
+import type { TextKey } from '../i18n/words';
+import type { SharedFile, SharedItem, Sharing } from './sharing';
 
 const TYPES = {
     png: { mimeType: 'image/png', UTI: 'public.png' },
     pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+    csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+    json: { mimeType: 'application/json', UTI: 'public.json' },
 } as const;
+
+const DIALOG_TITLES: Record<SharedItem['kind'], TextKey> = {
+    png: 'record.title',
+    pdf: 'record.title',
+    text: 'record.title',
+    csv: 'csv.dialogTitle',
+    json: 'backup.dialogTitle',
+};
 
 /** Two prints at once hang on Android. */
 const printer = new Mutex();
@@ -34,8 +45,20 @@ export const expoSharing: Sharing = {
         return renamed({ kind: 'pdf', name, uri });
     },
 
+    async makeTextFile(text, kind, name) {
+        const file = new File(Paths.cache, `${name}.${kind}`);
+        file.write(text);
+        return { kind, name, uri: file.uri };
+    },
+
+    async pickFile() {
+        // No `mimeTypes` filter: a backup received through a chat can be stored with a generic MIME type.
+        const { result: file } = await File.pickFileAsync();
+        return file && { byteCount: file.size, readText: () => file.text() };
+    },
+
     async share(item, { t }) {
-        const dialogTitle = t('record.title');
+        const dialogTitle = t(DIALOG_TITLES[item.kind]);
         // expo-sharing accepts file URIs only.
         if (item.kind === 'text') await Share.share({ message: item.message }, { dialogTitle });
         else await shareAsync(item.uri, { ...TYPES[item.kind], dialogTitle });

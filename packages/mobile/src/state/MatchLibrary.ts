@@ -1,5 +1,5 @@
 import type { Match } from '@campana/rules';
-import type { MatchStore } from '../db/store';
+import type { MatchStore, ProgressListener } from '../db/store';
 import { MatchSession } from './MatchSession';
 import { Signal } from './signal';
 
@@ -39,8 +39,29 @@ export class MatchLibrary {
     async delete(id: string): Promise<void> {
         await this.opened(id)?.idle();
         await this.store.delete(id);
-        this.sessions.set(this.sessions.get().filter((session) => session.id !== id));
+        this.closeSessions(new Set([id]));
         this.noteChange();
+    }
+
+    /** Adds or replaces `matches`, all or none. A screen that shows a replaced match reopens it from the store. */
+    async restore(matches: readonly Match[], onProgress?: ProgressListener): Promise<void> {
+        const ids = new Set(matches.map((match) => match.id));
+        await this.waitForWrites();
+        // Closed before the write, so that no session can queue a change to the old version behind it.
+        this.closeSessions(ids);
+        await this.store.saveAll(matches, onProgress);
+        // An `open` that was pending meanwhile may have loaded the old version.
+        this.closeSessions(ids);
+        this.noteChange();
+    }
+
+    /** Resolves once every session's pending writes have settled. */
+    async waitForWrites(): Promise<void> {
+        await Promise.all(this.sessions.get().map((session) => session.idle()));
+    }
+
+    private closeSessions(ids: ReadonlySet<string>): void {
+        this.sessions.set(this.sessions.get().filter((session) => !ids.has(session.id)));
     }
 
     private track(match: Match): MatchSession {

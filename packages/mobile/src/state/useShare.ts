@@ -12,13 +12,15 @@ interface ShareState {
     /** The kind of the item that is being created. */
     readonly pendingKind: SharedItem['kind'] | null;
     readonly hasFailed: boolean;
+    /** What the last call threw, if `hasFailed`. */
+    readonly error: unknown;
 }
 
 export function useShare(): ShareState {
     const { sharing, clock } = useServices();
     const words = useWords();
     const [pendingKind, setPendingKind] = useState<ShareState['pendingKind']>(null);
-    const [hasFailed, setHasFailed] = useState(false);
+    const [failure, setFailure] = useState<{ error: unknown } | null>(null);
     const busyUntil = useRef(-Infinity);
     const isMounted = useRef(false);
 
@@ -32,18 +34,18 @@ export function useShare(): ShareState {
     const share: ShareState['share'] = async (kind, createItem) => {
         if (clock.uptime() < busyUntil.current) return;
         busyUntil.current = Infinity;
-        setHasFailed(false);
+        setFailure(null);
         setPendingKind(kind);
         try {
             const item = await createItem().finally(() => setPendingKind(null));
             // `sharing.share` may never settle, so the lock expires on its own.
             busyUntil.current = clock.uptime() + SHEET_OPEN_DELAY_MS;
             if (isMounted.current) await sharing.share(item, words);
-        } catch {
-            setHasFailed(true);
+        } catch (error) {
+            setFailure({ error });
         }
         busyUntil.current = -Infinity;
     };
 
-    return { share, pendingKind, hasFailed };
+    return { share, pendingKind, hasFailed: failure !== null, error: failure?.error };
 }

@@ -2,7 +2,7 @@ import { isClockRunning, nameKey, type Match } from '@campana/rules';
 import { mergeSpellings } from '../../src/db/knownNames';
 import { searchKeys } from '../../src/db/search';
 import type { AppSettings } from '../../src/db/settings';
-import type { MatchFilter, MatchPage, MatchQuery, MatchStore, NameKind, PageCursor } from '../../src/db/store';
+import type { MatchFilter, MatchPage, MatchQuery, MatchStore, NameKind, PageCursor, ProgressListener } from '../../src/db/store';
 
 const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);
 
@@ -66,6 +66,19 @@ export class MemoryStore implements MatchStore {
             if (previous && !this.matches.has(match.id)) throw new Error(`Match ${match.id} is not stored`);
             this.matches.set(match.id, match);
         });
+    }
+
+    saveAll(matches: readonly Match[], onProgress?: ProgressListener) {
+        return this.write(() =>
+            matches.forEach((match, index) => {
+                this.matches.set(match.id, match);
+                onProgress?.((index + 1) / matches.length);
+            })
+        );
+    }
+
+    async countMatches() {
+        return this.matches.size;
     }
 
     delete(id: string) {

@@ -1,7 +1,7 @@
 import type { Tone } from '@campana/rules';
 import type { Clock } from '../../src/services/clock';
 import type { KeepAwake } from '../../src/services/keepAwake';
-import type { SharedItem, Sharing } from '../../src/services/sharing';
+import type { PickedFile, SharedItem, Sharing } from '../../src/services/sharing';
 import type { Sound } from '../../src/services/sound';
 
 /** Follows Jest's fake timers, and can also be set as a device's time can, or put to sleep. */
@@ -47,11 +47,17 @@ export class CountingKeepAwake implements KeepAwake {
     }
 }
 
+export const createPickedFile = (text: string): PickedFile => ({ byteCount: Buffer.byteLength(text), readText: async () => text });
+
 export class RecordingSharing implements Sharing {
     /** The item of each share sheet that was opened. */
     readonly shared: SharedItem[] = [];
     /** The HTML of each PDF that was made. */
     readonly printed: string[] = [];
+    /** The content of each text file that was made. */
+    readonly fileTexts: string[] = [];
+    /** What the file picker returns. Null is a cancelled picker. */
+    pickedFile: PickedFile | null = null;
 
     makePicture: Sharing['makePicture'] = async (_view, name) => ({ kind: 'png', name, uri: `file:///cache/${name}.png` });
 
@@ -59,6 +65,13 @@ export class RecordingSharing implements Sharing {
         this.printed.push(html);
         return { kind: 'pdf', name, uri: `file:///cache/${name}.pdf` };
     };
+
+    makeTextFile: Sharing['makeTextFile'] = async (text, kind, name) => {
+        this.fileTexts.push(text);
+        return { kind, name, uri: `file:///cache/${name}.${kind}` };
+    };
+
+    pickFile: Sharing['pickFile'] = async () => this.pickedFile;
 
     share: Sharing['share'] = async (item) => void this.shared.push(item);
 }

@@ -1,4 +1,6 @@
+import { backup } from './backup';
 import { common } from './common';
+import { csv } from './csv';
 import { handicap } from './handicap';
 import { lineups } from './lineups';
 import { live } from './live';
@@ -7,9 +9,27 @@ import { plays } from './plays';
 import { polo } from './polo';
 import { record } from './record';
 import { refusals } from './refusals';
+import { season } from './season';
 import { settings } from './settings';
 import { setup } from './setup';
 import { stats } from './stats';
 import { summary } from './summary';
 
-export const en = { common, handicap, lineups, live, matches, plays, polo, record, refusals, settings, setup, stats, summary };
+export const en = {
+    backup,
+    common,
+    csv,
+    handicap,
+    lineups,
+    live,
+    matches,
+    plays,
+    polo,
+    record,
+    refusals,
+    season,
+    settings,
+    setup,
+    stats,
+    summary,
+};

@@ -15,6 +15,7 @@ export const summary = {
         message: 'Chukker %{number} comes back paused. Every play is kept.',
         confirm: 'Reopen',
     },
+    rematch: 'Rematch',
     shareImage: 'Share image',
     sharePdf: 'Share PDF',
     shareText: 'Share as text',

@@ -1,4 +1,6 @@
+import { backup } from './backup';
 import { common } from './common';
+import { csv } from './csv';
 import { handicap } from './handicap';
 import { lineups } from './lineups';
 import { live } from './live';
@@ -7,6 +9,7 @@ import { plays } from './plays';
 import { polo } from './polo';
 import { record } from './record';
 import { refusals } from './refusals';
+import { season } from './season';
 import { settings } from './settings';
 import { setup } from './setup';
 import { stats } from './stats';
@@ -14,7 +17,9 @@ import { summary } from './summary';
 import type { en } from '../en';
 
 export const es: typeof en = {
+    backup,
     common,
+    csv,
     handicap,
     lineups,
     live,
@@ -23,6 +28,7 @@ export const es: typeof en = {
     polo,
     record,
     refusals,
+    season,
     settings,
     setup,
     stats,

@@ -17,6 +17,7 @@ export const summary: typeof english = {
         message: 'El chukker %{number} vuelve en pausa. Se conservan todas las jugadas.',
         confirm: 'Reabrir',
     },
+    rematch: 'Revancha',
     shareImage: 'Compartir imagen',
     sharePdf: 'Compartir PDF',
     shareText: 'Compartir como texto',

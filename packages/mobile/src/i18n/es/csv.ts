@@ -1,0 +1,32 @@
+import type { csv as english } from '../en/csv';
+
+export const csv: typeof english = {
+    dialogTitle: 'Hoja de cálculo (CSV)',
+    plays: { label: 'Exportar jugadas (CSV)', detail: 'Una fila por jugada, para una hoja de cálculo', fileSuffix: 'jugadas' },
+    players: { label: 'Exportar estadísticas (CSV)', detail: 'Una fila por jugador y partido', fileSuffix: 'jugadores' },
+    progress: 'Preparando el archivo',
+    failed: 'No se pudo crear el archivo. Inténtalo de nuevo.',
+    headings: {
+        date: 'Fecha',
+        tournament: 'Torneo',
+        venue: 'Sede',
+        teamA: 'Equipo A',
+        teamB: 'Equipo B',
+        status: 'Estado',
+        chukker: 'Chukker',
+        minutes: 'Minutos jugados',
+        seconds: 'Segundos',
+        play: 'Jugada',
+        team: 'Equipo',
+        player: 'Jugador',
+        penalty: 'Penal',
+        taker: 'Ejecutor',
+        outcome: 'Resultado',
+        detail: 'Detalle',
+        scoreA: 'Marcador A',
+        scoreB: 'Marcador B',
+        position: 'Puesto',
+        handicap: 'Hándicap',
+        penaltiesTaken: 'Penales ejecutados',
+    },
+};
