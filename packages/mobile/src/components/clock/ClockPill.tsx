@@ -1,7 +1,7 @@
 import { formatScore, scoreOf } from '@campana/rules';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { chukkerName } from '../../i18n/matchWords';
+import { chukkerName, matchTitle } from '../../i18n/matchWords';
 import { returnToLive } from '../../state/navigation';
 import { useWords } from '../../state/settings';
 import { board, radius, size, space } from '../../styles/theme';
@@ -12,7 +12,7 @@ import { ActiveMatch, type ClockedMatch } from './ActiveMatch';
 import { ClockDigits } from './ClockDigits';
 import { PHASE_ICONS } from './phaseIcons';
 
-function Pill({ match, clock }: ClockedMatch): ReactNode {
+function Pill({ match, clock, children }: PropsWithChildren<ClockedMatch>): ReactNode {
     const words = useWords();
     const { phase, number } = clock.chukker;
     const score = formatScore(scoreOf(match));
@@ -33,18 +33,31 @@ function Pill({ match, clock }: ClockedMatch): ReactNode {
                 <AppText variant="figure" tone="muted" fittedSize={15}>
                     {score}
                 </AppText>
+                {children}
             </View>
         </Tap>
     );
 }
 
+function FullWidthPill(props: ClockedMatch): ReactNode {
+    const words = useWords();
+    return (
+        <Pill {...props}>
+            <AppText variant="small" numberOfLines={1} style={styles.teams}>
+                {matchTitle(props.match, words)}
+            </AppText>
+            <Icon name="chevron-right" size={18} color={board.dimChalk} />
+        </Pill>
+    );
+}
+
 /** The small clock in every header away from Live, which leads back to it. */
-export function ClockPill(): ReactNode {
-    return <ActiveMatch show={Pill} />;
+export function ClockPill({ isFullWidth }: { isFullWidth?: boolean }): ReactNode {
+    return <ActiveMatch show={isFullWidth ? FullWidthPill : Pill} />;
 }
 
 const styles = StyleSheet.create({
-    target: { justifyContent: 'center', minHeight: size.target, paddingHorizontal: space.sm },
+    target: { justifyContent: 'center', minHeight: size.target, paddingHorizontal: space.md },
     pill: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -56,4 +69,5 @@ const styles = StyleSheet.create({
         borderColor: board.line,
         backgroundColor: board.panel,
     },
+    teams: { flex: 1, textAlign: 'right' },
 });

@@ -1,11 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { board, size, space, useAppTheme } from '../../styles/theme';
 import { ClockPill } from '../clock/ClockPill';
 import { Header, type HeaderProps } from './Header';
 import { OnBoard } from './OnBoard';
+
+/** Below this width, a title, the clock and the actions do not fit in one row. */
+const MIN_SINGLE_ROW_WIDTH = 480;
 
 interface ScreenProps extends HeaderProps, PropsWithChildren {
     /** Icon buttons at the end of the header. */
@@ -25,6 +28,8 @@ export function Screen({ title, parent, actions, hero, footer, scrolls = true, w
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
     const isFocused = useIsFocused();
+    const { width } = useWindowDimensions();
+    const hasClockRow = actions !== undefined && width < MIN_SINGLE_ROW_WIDTH;
     const column = [styles.column, { maxWidth: wide ? size.twoColumns : size.column }];
     const sides = { paddingLeft: insets.left, paddingRight: insets.right };
     // Under a tab, the tab bar clears the home bar.
@@ -35,9 +40,10 @@ export function Screen({ title, parent, actions, hero, footer, scrolls = true, w
                 <View style={[styles.top, sides, { paddingTop: insets.top }]}>
                     <View style={column}>
                         <Header title={title} parent={parent}>
-                            {isFocused && <ClockPill />}
+                            {isFocused && !hasClockRow && <ClockPill />}
                             {actions}
                         </Header>
+                        {isFocused && hasClockRow && <ClockPill isFullWidth />}
                         {hero}
                     </View>
                 </View>
