@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { BackupCard } from '../components/backup/BackupCard';
 import { Columns, Screen } from '../components/common';
 import { DisplayCard } from '../components/settings/DisplayCard';
 import { LanguageCard } from '../components/settings/LanguageCard';
@@ -18,7 +19,12 @@ export function SettingsScreen(): ReactNode {
                         <DisplayCard />
                     </>
                 }
-                second={<MatchDefaultsCard />}
+                second={
+                    <>
+                        <BackupCard />
+                        <MatchDefaultsCard />
+                    </>
+                }
             />
         </Screen>
     );

@@ -1,4 +1,4 @@
-import { clockOffers, currentChukker } from '@campana/rules';
+import { clockOffers, currentChukker, recordFileName } from '@campana/rules';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,7 +6,9 @@ import { useDialogs } from '../../state/dialogs';
 import { matchHref, type MatchPage } from '../../state/navigation';
 import { useWords } from '../../state/settings';
 import { useCommands } from '../../state/useCommands';
+import { ShareMatchRow } from '../backup/ShareMatchRow';
 import { IconButton, InlineError, ListRow, Sheet } from '../common';
+import { CsvExportRows } from '../export/CsvExportRows';
 import type { MatchProps } from '../shell/withMatch';
 
 export function SummaryMenu({ session, match }: MatchProps): ReactNode {
@@ -23,6 +25,10 @@ export function SummaryMenu({ session, match }: MatchProps): ReactNode {
     const goTo = (page: MatchPage): void => {
         close();
         router.navigate(matchHref(match.id, page));
+    };
+    const startRematch = (): void => {
+        close();
+        router.navigate({ pathname: '/match/new', params: { rematchOf: match.id } });
     };
     const reopen = async (): Promise<void> => {
         const message = t('summary.reopen.message', { number: match.chukkers.length });
@@ -43,6 +49,9 @@ export function SummaryMenu({ session, match }: MatchProps): ReactNode {
                             label={t('common.screens.details')}
                             onPress={() => goTo('details')}
                         />
+                        <ListRow leadsOn icon="repeat" label={t('summary.rematch')} onPress={startRematch} />
+                        <ShareMatchRow match={match} />
+                        <CsvExportRows fileName={recordFileName(match)} matchIds={[match.id]} />
                         {chukker && clockOffers(match, chukker).reopenChukker && (
                             <ListRow icon="restore" label={t('summary.reopen.label')} onPress={reopen} />
                         )}
