@@ -3,7 +3,8 @@ import { useCallback, useState } from 'react';
 import type { MatchStore } from '../db/store';
 import { useCore } from './core';
 
-type Query<T> = (store: MatchStore) => Promise<T>;
+/** `signal` aborts when the result is no longer needed. */
+type Query<T> = (store: MatchStore, signal: AbortSignal) => Promise<T>;
 
 export interface StoreQueryState<T> {
     /** Undefined until `query` first resolves. */
@@ -30,14 +31,13 @@ export function useStoreQuery<T>(query: Query<T>): StoreQueryState<T> {
         useCallback(() => {
             const revision = library.revision.get();
             if (revision === resultRevision) return undefined;
-            let isCancelled = false;
-            query(library.store).then(
-                (data) => !isCancelled && setLastResult({ query, revision, data, hasFailed: false }),
-                () => !isCancelled && setLastResult({ query, revision, hasFailed: true })
+            const controller = new AbortController();
+            const { signal } = controller;
+            query(library.store, signal).then(
+                (data) => !signal.aborted && setLastResult({ query, revision, data, hasFailed: false }),
+                () => !signal.aborted && setLastResult({ query, revision, hasFailed: true })
             );
-            return () => {
-                isCancelled = true;
-            };
+            return () => controller.abort();
         }, [library, query, resultRevision])
     );
 

@@ -9,6 +9,7 @@ import {
     type BySide,
     type Conversion,
     type Match,
+    type Team,
     type TeamStats,
 } from '@campana/rules';
 import type { Words } from '../i18n/words';
@@ -31,7 +32,7 @@ export interface TeamComparison {
     readonly play: readonly ComparisonRow[];
 }
 
-interface Metric {
+export interface Metric {
     readonly key: string;
     readonly label: string;
     readonly values: BySide<StatValue>;
@@ -40,7 +41,11 @@ interface Metric {
 
 const NO_ATTEMPTS: Conversion = { taken: 0, converted: 0 };
 
-function buildRow({ key, label, values, isDetail = false }: Metric, { teams }: Match, words: Words): ComparisonRow {
+export function buildComparisonRow(
+    { key, label, values, isDetail = false }: Metric,
+    teams: BySide<Pick<Team, 'name'>>,
+    words: Words
+): ComparisonRow {
     const totalMagnitude = getMagnitude(values.A) + getMagnitude(values.B);
     const spokenValues = SIDES.map((side) => `${teams[side].name} ${formatSpokenStat(values[side], words)}`);
     return {
@@ -54,7 +59,7 @@ function buildRow({ key, label, values, isDetail = false }: Metric, { teams }: M
 }
 
 /** One metric per penalty type that either team attempted. */
-const getPenaltyTypeMetrics = (stats: BySide<TeamStats>, { t }: Words): Metric[] =>
+export const getPenaltyTypeMetrics = (stats: BySide<Pick<TeamStats, 'penaltiesByType'>>, { t }: Words): Metric[] =>
     PENALTIES.map((penalty) => ({
         key: penalty,
         label: t(`polo.penalty.${penalty}`),
@@ -82,7 +87,8 @@ export function buildTeamComparison(match: Match, stats: BySide<TeamStats>, word
         values: bySide((side) => stats[side][key]),
     });
     const getDetailMetric = (key: StatKey): Metric => ({ ...getMetric(key), isDetail: true });
-    const buildRows = (metrics: readonly Metric[]): ComparisonRow[] => metrics.map((metric) => buildRow(metric, match, words));
+    const buildRows = (metrics: readonly Metric[]): ComparisonRow[] =>
+        metrics.map((metric) => buildComparisonRow(metric, match.teams, words));
 
     const isWholeMatch = chukkerNumber === undefined;
     const handicapMetrics = isWholeMatch && hasHandicapStart(match) ? getHandicapMetrics(match, words) : [];

@@ -13,3 +13,7 @@ function fileNamePart(name: string): string {
 /** "2027-01-07_Los-Aromos_Tres-Lagunas", with no extension. */
 export const recordFileName = ({ date, teams }: Match): string =>
     [date, ...SIDES.map((side) => fileNamePart(teams[side].name) || side)].join('_');
+
+/** "Spring-Cup_2026-27", with no extension. A `name` without letters or digits becomes "Campana". */
+export const getTournamentFileName = (name: string, periodLabel: string): string =>
+    `${fileNamePart(name) || 'Campana'}_${fileNamePart(periodLabel)}`;

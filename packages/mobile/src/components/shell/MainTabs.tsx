@@ -8,6 +8,8 @@ import { AppText, Icon, Tap } from '../common';
 
 const TABS = [
     { route: 'index', title: 'common.screens.matches', icon: 'scoreboard' },
+    { route: 'teams', title: 'common.screens.teams', icon: 'tshirt-crew' },
+    { route: 'tournaments', title: 'common.screens.tournaments', icon: 'trophy' },
     { route: 'settings', title: 'common.screens.settings', icon: 'cog' },
 ] as const;
 

@@ -5,11 +5,11 @@ import { space } from '../../styles/theme';
 import { AppText } from '../common';
 
 /** Explains abbreviated headings. Screen readers skip it, because each row's label has the full names. */
-export function ColumnLegend({ columns }: { columns: readonly PlayerColumn[] }): ReactNode {
+export function ColumnLegend({ columns }: { columns: readonly Omit<PlayerColumn, 'heading' | 'key'>[] }): ReactNode {
     return (
         <View aria-hidden style={styles.legend}>
-            {columns.map(({ key, abbreviation, label }) => (
-                <AppText key={key} variant="caption" tone="muted">
+            {columns.map(({ abbreviation, label }) => (
+                <AppText key={label} variant="caption" tone="muted">
                     <AppText variant="captionStrong">{abbreviation}</AppText> {label}
                 </AppText>
             ))}

@@ -7,12 +7,12 @@ import { space, useAppTheme } from '../../styles/theme';
 import { AppText, TeamLabel } from '../common';
 
 interface ComparisonRowsProps {
-    teams: BySide<Team>;
+    teams: BySide<Pick<Team, 'name' | 'colorHex'>>;
     rows: readonly ComparisonRow[];
 }
 
 interface RowProps {
-    teams: BySide<Team>;
+    teams: ComparisonRowsProps['teams'];
     row: ComparisonRow;
 }
 

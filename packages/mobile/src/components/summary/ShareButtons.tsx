@@ -1,8 +1,9 @@
 import { getLocales } from 'expo-localization';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { paperOf } from '../../record/pdf/paper';
 import { recordHtml } from '../../record/pdf/recordHtml';
+import { pictureVersions } from '../../record/pictureSize';
 import { recordContent, type RecordContent } from '../../record/recordContent';
 import { useServices } from '../../services/services';
 import type { SharedFile } from '../../services/sharing';
@@ -11,13 +12,14 @@ import { useWords } from '../../state/settings';
 import { useShare } from '../../state/useShare';
 import { space } from '../../styles/theme';
 import { Button, InlineError } from '../common';
-import { StagedRecord, type StagedRecordProps } from '../record/StagedRecord';
+import { RecordPicture } from '../record/RecordPicture';
+import { usePictureCapture } from '../record/usePictureCapture';
 
 export function ShareButtons({ session }: { session: MatchSession }): ReactNode {
     const words = useWords();
     const { sharing } = useServices();
     const { share, pendingKind, hasFailed } = useShare();
-    const [staged, setStaged] = useState<StagedRecordProps | null>(null);
+    const { capturePicture, stage } = usePictureCapture();
 
     const savedContent = async (): Promise<RecordContent> => {
         await session.idle();
@@ -25,12 +27,10 @@ export function ShareButtons({ session }: { session: MatchSession }): ReactNode 
     };
     const makePicture = async (): Promise<SharedFile> => {
         const content = await savedContent();
-        try {
-            const view = await new Promise<View>((onReady, onTooTall) => setStaged({ content, onReady, onTooTall }));
-            return await sharing.makePicture(view, content.fileName);
-        } finally {
-            setStaged(null);
-        }
+        const versions = pictureVersions(content).map((version, index) => (
+            <RecordPicture key={index} content={version} isShortened={version !== content} />
+        ));
+        return capturePicture(versions, content.fileName);
     };
     const makePdf = async (): Promise<SharedFile> => {
         const content = await savedContent();
@@ -57,7 +57,7 @@ export function ShareButtons({ session }: { session: MatchSession }): ReactNode 
                     style={styles.button}
                 />
             </View>
-            {staged && <StagedRecord {...staged} />}
+            {stage}
         </>
     );
 }

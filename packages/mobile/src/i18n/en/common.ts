@@ -14,6 +14,10 @@ export const common = {
     saveFailed: 'Could not save, so nothing has changed. Try again.',
     screens: {
         matches: 'Matches',
+        teams: 'Teams',
+        team: 'Team',
+        tournaments: 'Tournaments',
+        tournament: 'Tournament',
         settings: 'Settings',
         details: 'Match details',
         lineups: 'Line-ups',

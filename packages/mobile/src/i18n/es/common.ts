@@ -16,6 +16,10 @@ export const common: typeof english = {
     saveFailed: 'No se pudo guardar y nada cambió. Intenta de nuevo.',
     screens: {
         matches: 'Partidos',
+        teams: 'Equipos',
+        team: 'Equipo',
+        tournaments: 'Torneos',
+        tournament: 'Torneo',
         settings: 'Ajustes',
         details: 'Datos del partido',
         lineups: 'Formaciones',
