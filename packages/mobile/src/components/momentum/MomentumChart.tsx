@@ -2,11 +2,14 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { radius, space, useAppTheme } from '../../styles/theme';
+import { figureWidthEm } from '../../styles/typography';
 import { AppText, Tap, TeamLabel } from '../common';
 import type { Momentum } from './momentumBars';
 import { VALUE_HEIGHT, type MomentumGeometry } from './momentumGeometry';
 
 const FOOT_HEIGHT = 40;
+const VALUE_FONT_SIZE = 17;
+const COMPACT_VALUE_FONT_SIZE = 12;
 /** In narrower columns the scores use the condensed font, so that adjacent ones stay apart. */
 const MIN_REGULAR_FONT_WIDTH = 30;
 
@@ -23,6 +26,8 @@ export function MomentumChart({ teams, geometry, chosen, onChoose }: MomentumCha
     const { colors } = useAppTheme();
     const { width, height, columnWidth, lines, columns } = geometry;
     const highlighted = columns.find(({ bar }) => bar.chukkerNumber === chosen);
+    const valuesFit = columns.every(({ value }) => figureWidthEm(value) * VALUE_FONT_SIZE <= columnWidth);
+    const valueFontSize = valuesFit ? VALUE_FONT_SIZE : COMPACT_VALUE_FONT_SIZE;
     return (
         <View style={styles.chart}>
             <TeamLabel team={teams.A} variant="smallStrong" />
@@ -50,7 +55,7 @@ export function MomentumChart({ teams, geometry, chosen, onChoose }: MomentumCha
                                     {stripes && <Path {...stripes} />}
                                 </Svg>
                             </View>
-                            <AppText variant="figure" fittedSize={17} centered style={[styles.value, { top: valueTop }]}>
+                            <AppText variant="figure" fittedSize={valueFontSize} centered style={[styles.value, { top: valueTop }]}>
                                 {value}
                             </AppText>
                             <AppText variant="smallStrong" fittedSize={13} centered style={styles.heading}>

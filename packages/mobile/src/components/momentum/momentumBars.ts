@@ -7,6 +7,8 @@ export interface MomentumBar {
     readonly heading: string;
     /** A's goals less B's. */
     readonly difference: number;
+    /** Replaces the default label, which is the leading side's margin, such as "+2". */
+    readonly valueLabel?: string;
     readonly score: string;
     readonly isFinished: boolean;
     readonly spoken: string;

@@ -103,7 +103,7 @@ export function momentumGeometry(
                 areAlike && difference < 0
                     ? stroked(stripePath({ ...box, x: x + 1, width: barWidth - 2, height: box.height - 1 }), inkOn(fill), 1.25)
                     : null,
-            value: `+${Math.abs(difference)}`,
+            value: bar.valueLabel ?? `+${Math.abs(difference)}`,
             valueTop: difference > 0 ? endY - VALUE_HEIGHT : endY,
         };
     });

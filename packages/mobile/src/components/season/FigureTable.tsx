@@ -49,7 +49,11 @@ function Row({ row, columns, cellStyles, isStacked, rowTestID, onOpenRow }: RowP
                 )}
                 {row.colorHex !== undefined && <Swatch color={row.colorHex} />}
                 <View style={styles.fill}>
-                    <AppText variant={row.isAdjustment ? 'small' : 'smallStrong'} tone={row.isAdjustment ? 'muted' : 'text'}>
+                    <AppText
+                        variant={row.isAdjustment ? 'small' : 'smallStrong'}
+                        tone={row.isAdjustment ? 'muted' : 'text'}
+                        numberOfLines={3}
+                    >
                         {row.name}
                     </AppText>
                     {row.detail !== undefined && (
