@@ -25,7 +25,8 @@ function parseJson(text: string): unknown {
         return JSON.parse(json);
     } catch {
         if (json.includes(UTF16_FORMAT)) throw new BackupError('wrongEncoding');
-        throw new BackupError(JSON_OBJECT_START.test(json) ? 'truncated' : 'foreign');
+        const resemblesBackup = JSON_OBJECT_START.test(json) || json.includes(BACKUP_FORMAT);
+        throw new BackupError(resemblesBackup ? 'truncated' : 'foreign');
     }
 }
 

@@ -15,9 +15,9 @@ const TYPES = {
 } as const;
 
 const DIALOG_TITLES: Record<SharedItem['kind'], TextKey> = {
-    png: 'record.title',
+    png: 'summary.shareImage',
     pdf: 'record.title',
-    text: 'record.title',
+    text: 'summary.shareText',
     csv: 'csv.dialogTitle',
     json: 'backup.dialogTitle',
 };

@@ -25,6 +25,26 @@ describe.each([
         expect(await store.loadSettings()).toBeNull();
     });
 
+    it('counts its matches', async () => {
+        await add(liveMatch('a').match, liveMatch('b').match);
+        expect(await store.countMatches()).toBe(2);
+    });
+
+    it('adds and replaces matches in saveAll, and leaves the others alone', async () => {
+        const untouched = liveMatch('a').match;
+        const replacement = new MatchDriver({}, 'b').match;
+        const addition = liveMatch('c').match;
+        await add(untouched, liveMatch('b').match);
+        await store.saveAll([replacement, addition]);
+        expect((await store.list(EVERYTHING)).matches).toEqual([addition, replacement, untouched]);
+    });
+
+    it('reports the progress of saveAll after each match', async () => {
+        const onProgress = jest.fn();
+        await store.saveAll([liveMatch('a').match, liveMatch('b').match], onProgress);
+        expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+    });
+
     it('keeps the settings last saved', async () => {
         const changed = { ...defaultSettings('es'), sound: false, beepSeconds: 0, mode: 'pro', appearance: 'dark' } as const;
         await store.saveSettings(defaultSettings('en'));

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share, type View } from 'react-native';
@@ -14,6 +15,16 @@ jest.mock('expo-file-system', () => ({
         uri: string;
         constructor(...parts: string[]) {
             this.uri = parts.join('/');
+        }
+        static pickFileAsync = jest.fn();
+        get size() {
+            return new TextEncoder().encode(mockFiles.get(this.uri)).length;
+        }
+        write(text: string) {
+            mockFiles.set(this.uri, text);
+        }
+        async text() {
+            return mockFiles.get(this.uri);
         }
         async move(target: { uri: string }, options?: { overwrite?: boolean }) {
             await Promise.resolve();
@@ -57,7 +68,7 @@ test('a tall picture is captured and shared under its own name, however often', 
     expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/final.png', {
         mimeType: 'image/png',
         UTI: 'public.png',
-        dialogTitle: 'Planilla oficial del partido',
+        dialogTitle: 'Compartir imagen',
     });
 });
 
@@ -83,4 +94,30 @@ test("text goes through React Native's share sheet", async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
     await expoSharing.share({ kind: 'text', message: 'Los Aromos 9, Tres Lagunas 7' }, wordsIn('en'));
     expect(share).toHaveBeenCalledWith({ message: 'Los Aromos 9, Tres Lagunas 7' }, expect.anything());
+});
+
+test.each([
+    ['csv', { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text', dialogTitle: 'Spreadsheet (CSV)' }],
+    ['json', { mimeType: 'application/json', UTI: 'public.json', dialogTitle: 'Campana backup' }],
+] as const)('a %s file is written to the cache and shared with its own type and title', async (kind, expectedOptions) => {
+    await expoSharing.share(await expoSharing.makeTextFile('Ñandú', kind, 'final'), wordsIn('en'));
+    expect([...mockFiles]).toEqual([[`file:///cache/final.${kind}`, 'Ñandú']]);
+    expect(shareAsync).toHaveBeenLastCalledWith(`file:///cache/final.${kind}`, expectedOptions);
+});
+
+test('a picked file reports its size in bytes, and is read only on request', async () => {
+    mockFiles.set('content://downloads/1', 'Ñandú');
+    const file = new File('content://downloads/1');
+    const readText = jest.spyOn(file, 'text');
+    (File.pickFileAsync as jest.Mock).mockResolvedValueOnce({ result: file, canceled: false });
+
+    const pickedFile = await expoSharing.pickFile();
+    expect(pickedFile?.byteCount).toBe(7);
+    expect(readText).not.toHaveBeenCalled();
+    expect(await pickedFile?.readText()).toBe('Ñandú');
+});
+
+test('a cancelled picker resolves to null', async () => {
+    (File.pickFileAsync as jest.Mock).mockResolvedValueOnce({ result: null, canceled: true });
+    expect(await expoSharing.pickFile()).toBeNull();
 });

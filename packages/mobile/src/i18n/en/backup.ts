@@ -5,7 +5,7 @@ export const backup = {
     hint: 'Your matches are stored only on this phone. Keep a copy somewhere else.',
     all: { label: 'Back up all matches', detail: 'One file, to save or send' },
     single: { label: 'Send to another phone', detail: 'A file to restore from Campana’s Settings' },
-    restore: { label: 'Restore from a file', detail: 'Shows what it will add before changing anything' },
+    restore: { label: 'Restore from a file', detail: 'See what it adds first' },
     progress: { backup: 'Preparing the backup', check: 'Checking the file', restore: 'Restoring' },
     skipped: {
         one: '1 match on this phone could not be read, and is not in the backup.',

@@ -6,8 +6,8 @@ export const backup: typeof english = {
     fileName: 'Campana-copia-%{date}',
     hint: 'Tus partidos se guardan solo en este teléfono. Conserva una copia en otro lugar.',
     all: { label: 'Copiar todos los partidos', detail: 'Un archivo, para guardar o enviar' },
-    single: { label: 'Enviar a otro teléfono', detail: 'Un archivo para restaurar desde los Ajustes de Campana' },
-    restore: { label: 'Restaurar desde un archivo', detail: 'Muestra qué agregará antes de cambiar nada' },
+    single: { label: 'Enviar a otro teléfono', detail: 'Se restaura desde sus Ajustes' },
+    restore: { label: 'Restaurar desde un archivo', detail: 'Antes verás qué se agrega' },
     progress: { backup: 'Preparando la copia', check: 'Revisando el archivo', restore: 'Restaurando' },
     skipped: {
         one: 'No se pudo leer 1 partido de este teléfono, y no está en la copia.',

@@ -2,7 +2,7 @@ import type { csv as english } from '../en/csv';
 
 export const csv: typeof english = {
     dialogTitle: 'Hoja de cálculo (CSV)',
-    plays: { label: 'Exportar jugadas (CSV)', detail: 'Una fila por jugada, para una hoja de cálculo', fileSuffix: 'jugadas' },
+    plays: { label: 'Exportar jugadas (CSV)', detail: 'Para una hoja de cálculo', fileSuffix: 'jugadas' },
     players: { label: 'Exportar estadísticas (CSV)', detail: 'Una fila por jugador y partido', fileSuffix: 'jugadores' },
     progress: 'Preparando el archivo',
     failed: 'No se pudo crear el archivo. Inténtalo de nuevo.',
