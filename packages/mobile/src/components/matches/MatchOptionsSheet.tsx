@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { formatDay } from '../../i18n/dates';
 import { matchTitle } from '../../i18n/matchWords';
 import { useWords } from '../../state/settings';
+import { ShareMatchRow } from '../backup/ShareMatchRow';
 import { ListRow, Sheet } from '../common';
 
 interface MatchOptionsSheetProps {
@@ -25,6 +26,7 @@ export function MatchOptionsSheet({ match, onDelete, onClose }: MatchOptionsShee
         <Sheet title={matchTitle(match, words)} subtitle={formatDay(match.date, words.language, 'medium')} onClose={onClose}>
             <View>
                 <ListRow icon="repeat" label={words.t('matches.rematch')} onPress={() => runAction(openRematch)} />
+                <ShareMatchRow match={match} />
                 <ListRow
                     icon="trash-can-outline"
                     label={words.t('matches.delete.action')}
