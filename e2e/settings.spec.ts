@@ -27,3 +27,14 @@ test.describe('on a device set to Spanish', () => {
         await expect(app.text('Equipo A').first()).toBeVisible();
     });
 });
+
+test('Settings shows the version of the app', async ({ app }) => {
+    await app.open('/settings');
+    await expect(app.text(/^Campana, version \d+\.\d+\.\d+$/)).toBeVisible();
+});
+
+test('the guide plays the bell that it describes', async ({ app }) => {
+    await app.open('/settings');
+    await app.tap('Bells and penalties', 'Listen: Final bell');
+    await app.expectSounds(['final_bell']);
+});

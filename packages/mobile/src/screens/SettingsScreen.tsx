@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { BackupCard } from '../components/backup/BackupCard';
 import { Columns, Screen } from '../components/common';
+import { AboutCard } from '../components/settings/AboutCard';
 import { DisplayCard } from '../components/settings/DisplayCard';
 import { LanguageCard } from '../components/settings/LanguageCard';
 import { MatchDefaultsCard } from '../components/settings/MatchDefaultsCard';
@@ -17,12 +18,13 @@ export function SettingsScreen(): ReactNode {
                         <LanguageCard />
                         <SoundCard />
                         <DisplayCard />
+                        <BackupCard />
                     </>
                 }
                 second={
                     <>
-                        <BackupCard />
                         <MatchDefaultsCard />
+                        <AboutCard />
                     </>
                 }
             />

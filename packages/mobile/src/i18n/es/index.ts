@@ -1,6 +1,7 @@
 import { backup } from './backup';
 import { common } from './common';
 import { csv } from './csv';
+import { guide } from './guide';
 import { handicap } from './handicap';
 import { lineups } from './lineups';
 import { live } from './live';
@@ -20,6 +21,7 @@ export const es: typeof en = {
     backup,
     common,
     csv,
+    guide,
     handicap,
     lineups,
     live,
