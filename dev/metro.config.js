@@ -1,6 +1,5 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const config = require('@campana/mobile/createMetroConfig')(__dirname);
 
-const config = getDefaultConfig(__dirname);
 // SQLite runs in the browser as WebAssembly.
 config.resolver.assetExts.push('wasm');
 
