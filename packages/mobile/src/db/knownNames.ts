@@ -31,7 +31,7 @@ export async function readKnownNames(connection: SqlConnection, kind: NameKind):
         SELECT name, colorHex, handicap, lastDate, playedCount FROM (
             SELECT ${name} AS name,
                 iif(${colorHex} GLOB '${HEX_COLOR_PATTERN}', ${colorHex}, NULL) AS colorHex,
-                ${handicap} AS handicap,
+                iif(typeof(${handicap}) IN ('integer', 'real'), ${handicap}, NULL) AS handicap,
                 date AS lastDate,
                 sum(status = 'finished' AND NOT is_abandoned) AS playedCount,
                 max(date || printf('%016d', created_at)) AS recency

@@ -32,7 +32,9 @@ export class RowReader {
 
     day(column: string): string {
         const value = this.text(column);
-        return /^\d{4}-\d\d-\d\d$/.test(value) ? value : this.unreadable(column);
+        // `toJSON` returns null for an invalid date, and a day past the end of its month rolls over.
+        const isCalendarDate = new Date(`${value}T00:00:00Z`).toJSON() === `${value}T00:00:00.000Z`;
+        return isCalendarDate ? value : this.unreadable(column);
     }
 
     color(column: string): string {

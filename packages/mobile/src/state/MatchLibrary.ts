@@ -1,4 +1,5 @@
-import type { Match } from '@campana/rules';
+import { isClockRunning, type Match } from '@campana/rules';
+import { forEachPage } from '../db/forEachPage';
 import type { MatchStore, ProgressListener } from '../db/store';
 import { MatchSession } from './MatchSession';
 import { Signal } from './signal';
@@ -26,8 +27,10 @@ export class MatchLibrary {
 
     /** Picks up a clock that was running when the app last closed. */
     async openRunning(): Promise<void> {
-        const { matches } = await this.store.list({ isClockRunning: true, plays: 'all', limit: 1 });
-        matches.forEach((match) => this.track(match));
+        // Only one clock runs at a time, but a corrupt row can also have the flag set.
+        await forEachPage(this.store, { isClockRunning: true, plays: 'all' }, ({ matches }) => {
+            for (const match of matches.filter(isClockRunning)) this.track(match);
+        });
     }
 
     async add(match: Match): Promise<void> {
