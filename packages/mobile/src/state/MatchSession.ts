@@ -1,7 +1,9 @@
-import { isClockRunning, type Match, type Play } from '@campana/rules';
+import { isClockRunning, type Command, type Match, type Play } from '@campana/rules';
 import { Mutex } from 'async-mutex';
 import type { MatchStore } from '../db/store';
 import { Signal } from './signal';
+
+export type AddPlayCommand = Extract<Command, { type: 'addPlay' }>;
 
 /** One open match and its writes, which go to the store one after another. */
 export class MatchSession {
@@ -14,12 +16,16 @@ export class MatchSession {
     readonly isBehind = new Signal(false);
     /** The latest bell that fell due while the app could not ring it. */
     readonly missedBell = new Signal<Play | null>(null);
+    /** Goals tapped on Live whose write failed, oldest first. Each stays until it is retried or dismissed. */
+    readonly unsavedGoals = new Signal<readonly AddPlayCommand[]>([]);
 
     private readonly store: MatchStore;
     private readonly writes = new Mutex();
     /** For each pending commit, the match to restore if its write fails. */
     private readonly rollbackTargets = new Set<{ match: Match }>();
     private rollbacks = 0;
+    private acceptedRevision = 0;
+    private savedRevision = 0;
 
     constructor(store: MatchStore, match: Match) {
         this.store = store;
@@ -60,16 +66,22 @@ export class MatchSession {
 
     private write(match: Match, onFailure: () => void): Promise<boolean> {
         const { rollbacks } = this;
+        const revision = ++this.acceptedRevision;
         this.accepted.set(match);
         return this.writes.runExclusive(async () => {
             if (rollbacks !== this.rollbacks) return false;
+            if (revision <= this.savedRevision) return true;
+            // Saves the changes queued behind this one too, so that slow storage builds no backlog for a kill to lose.
+            const latestMatch = this.accepted.get();
+            const latestRevision = this.acceptedRevision;
             try {
-                await this.store.save(match, this.saved.get());
+                await this.store.save(latestMatch, this.saved.get());
             } catch {
                 onFailure();
                 return false;
             }
-            this.saved.set(match);
+            this.savedRevision = latestRevision;
+            this.saved.set(latestMatch);
             this.isBehind.set(false);
             return true;
         });

@@ -36,8 +36,22 @@ function newResultQuestion(match: Match, { t }: Words): Confirmation {
     return { title: t('plays.unties.title'), message, label: t('plays.unties.confirm') };
 }
 
-/** The way from a tap to the store. Whoever calls it shows `failure` inline. */
-export function useCommands(session: MatchSession): Commands {
+/** Only Live lists the unsaved goals, and a finished match leaves Live. */
+function finishesWithUnsavedGoals(timekeeper: Timekeeper, session: MatchSession, commands: readonly Command[]): boolean {
+    if (session.unsavedGoals.get().length === 0) return false;
+    const verdict = timekeeper.preview(session, commands);
+    return verdict.ok && verdict.match.status === 'finished';
+}
+
+const buildUnsavedGoalsQuestion = (count: number, { t }: Words): Confirmation => ({
+    title: t('common.unsavedGoals.title', { count }),
+    message: t('common.unsavedGoals.message'),
+    label: t('common.unsavedGoals.finish'),
+    isDestructive: true,
+});
+
+/** Runs commands on `session`. The caller shows `failure` inline. `onUnsaved` receives valid commands left unsaved. */
+export function useCommands(session: MatchSession, onUnsaved?: (commands: readonly Command[]) => void): Commands {
     const { timekeeper } = useCore();
     const { confirm } = useDialogs();
     const words = useWords();
@@ -46,6 +60,14 @@ export function useCommands(session: MatchSession): Commands {
     const run = useCallback(
         async (...commands: Command[]): Promise<Match | null> => {
             const { t } = words;
+            // Hides Retry while its write is pending, so that a double tap cannot apply the commands twice.
+            setFailure((shown) => (shown?.retry?.[0] === commands[0] ? null : shown));
+            if (finishesWithUnsavedGoals(timekeeper, session, commands)) {
+                if (!(await confirm(buildUnsavedGoalsQuestion(session.unsavedGoals.get().length, words)))) {
+                    onUnsaved?.(commands);
+                    return null;
+                }
+            }
             const untied = untiedBy(timekeeper, session, commands);
             if (untied && !(await confirm(newResultQuestion(untied, words)))) return null;
             let result = await timekeeper.run(session, commands);
@@ -58,10 +80,12 @@ export function useCommands(session: MatchSession): Commands {
                 result = await timekeeper.run(session, commands);
             }
             if (result.ok) {
+                if (result.match.status === 'finished') session.unsavedGoals.set([]);
                 // An unsaved goal stays on show until it is tried again, whatever else is saved meanwhile.
                 setFailure((shown) => (shown?.retry && shown.retry[0]?.type !== commands[0]?.type ? shown : null));
                 return result.match;
             }
+            if ('unsaved' in result) onUnsaved?.(commands);
             setFailure(
                 'refusal' in result
                     ? { message: describeRefusal(session.accepted.get(), result.refusal, words), retry: null }
@@ -69,7 +93,7 @@ export function useCommands(session: MatchSession): Commands {
             );
             return null;
         },
-        [timekeeper, session, confirm, words]
+        [timekeeper, session, confirm, words, onUnsaved]
     );
 
     return { run, failure, clearFailure: useCallback(() => setFailure(null), []) };

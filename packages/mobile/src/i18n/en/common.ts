@@ -29,6 +29,19 @@ export const common = {
     notFound: { title: 'Nothing here', message: 'This link leads to no screen of Campana.' },
     matchMissing: { title: 'Match not found', message: 'It may have been deleted from this phone.' },
     matchUnreadable: { title: 'Could not read this match', message: 'Your other matches are not affected.' },
+    recovery: {
+        title: 'This screen stopped working',
+        message: 'Everything saved is safe, and a running clock still rings its bells.',
+    },
+    unsavedGoals: {
+        notice: {
+            one: 'Could not save the goal at %{time} by %{team}.',
+            other: 'Could not save %{count} goals. First: %{time}, %{team}.',
+        },
+        title: { one: '1 goal is not saved', other: '%{count} goals are not saved' },
+        message: 'Only saved goals count in the result. Cancel to retry first.',
+        finish: 'Finish anyway',
+    },
     database: {
         title: 'Could not open your matches',
         failed: 'Nothing has been deleted. The reason given was: %{reason}',

@@ -31,6 +31,16 @@ export const common: typeof english = {
     notFound: { title: 'Aquí no hay nada', message: 'Este enlace no lleva a ninguna pantalla de Campana.' },
     matchMissing: { title: 'No se encontró el partido', message: 'Puede que se haya eliminado de este teléfono.' },
     matchUnreadable: { title: 'No se pudo leer este partido', message: 'Los demás partidos no están afectados.' },
+    recovery: {
+        title: 'Esta pantalla dejó de funcionar',
+        message: 'Todo lo guardado está a salvo. Si el reloj corre, las campanas suenan igual.',
+    },
+    unsavedGoals: {
+        notice: { one: 'Gol sin guardar: %{time}, %{team}.', other: '%{count} goles sin guardar. Primero: %{time}, %{team}.' },
+        title: { one: 'Hay 1 gol sin guardar', other: 'Hay %{count} goles sin guardar' },
+        message: 'En el resultado solo cuentan los goles guardados. Cancela para reintentar antes.',
+        finish: 'Finalizar igual',
+    },
     database: {
         title: 'No se pudieron abrir tus partidos',
         failed: 'No se borró nada. El motivo indicado fue: %{reason}',
