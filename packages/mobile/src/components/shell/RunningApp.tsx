@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { RecoveryScreen } from '../../screens/RecoveryScreen';
 import { CoreContext, type Core } from '../../state/core';
 import { useSignal } from '../../state/signal';
 import { board } from '../../styles/theme';
@@ -19,7 +20,7 @@ export function RunningApp({ core }: { core: Core }): ReactNode {
             <Presentation language={language} appearance={appearance}>
                 <GestureHandlerRootView>
                     <DialogHost>
-                        <Stack screenOptions={SCREEN_OPTIONS} />
+                        <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={RecoveryScreen} />
                         <MatchVigil />
                     </DialogHost>
                     <CueFlash />
