@@ -8,7 +8,13 @@ import type { DatePickerProps } from './datePicker';
 
 function AndroidDialog({ value, onPick, onCancel }: DatePickerProps): ReactNode {
     const open = useEffectEvent(() =>
-        DateTimePickerAndroid.open({ value, mode: 'date', onValueChange: (_, date) => onPick(date), onDismiss: onCancel })
+        DateTimePickerAndroid.open({
+            value,
+            mode: 'date',
+            onValueChange: (_, date) => onPick(date),
+            onDismiss: onCancel,
+            onError: onCancel,
+        })
     );
     useEffect(() => {
         open();

@@ -56,7 +56,9 @@ export interface AppTheme extends MD3Theme {
     readonly colors: MD3Theme['colors'] & Meanings;
     /** How far the device's text size may enlarge text. */
     readonly maxTextScale: number;
-    /** Enlarges text and icons, for a board that is read from metres away. */
+    /** If set, replaces the device's text size. */
+    readonly fixedTextScale?: number;
+    /** Enlarges icons and controls, for a board that is read from metres away. */
     readonly zoom: number;
 }
 
@@ -109,7 +111,7 @@ const LIGHT: Meanings = {
     hairline: slate[100],
     primary: slate[800],
     onPrimary: board.white,
-    gold: '#8F5200',
+    gold: '#7A4600',
     goldTint: '#FEF1CF',
     success: board.green,
     error: board.red,
@@ -151,6 +153,6 @@ export const boardTheme = themeOf(
     1.25
 );
 
-export const bigBoardTheme: AppTheme = { ...boardTheme, zoom: 1.5, maxTextScale: 1 };
+export const bigBoardTheme: AppTheme = { ...boardTheme, zoom: 1.5, fixedTextScale: 1.5 };
 
 export const useAppTheme = (): AppTheme => useTheme<AppTheme>();

@@ -1,5 +1,6 @@
-import { formatScore, scoreOf } from '@campana/rules';
-import type { ReactNode } from 'react';
+import { formatScore, isClockRunning, scoreOf } from '@campana/rules';
+import { useGlobalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../state/settings';
@@ -14,12 +15,17 @@ import { ClockDigits } from './ClockDigits';
 
 function Strip({ session, match, clock }: ClockedMatch): ReactNode {
     const { t } = useWords();
-    const { top } = useSafeAreaInsets();
+    const { top, right, left } = useSafeAreaInsets();
     const { run, failure } = useCommands(session);
+    const isMatchOnScreen = useGlobalSearchParams().id === session.id;
+    // Read once, so that the strip stays after its own Pause button is pressed.
+    const [wasRunningAtMount] = useState(() => isClockRunning(session.accepted.get()));
+    if (!isMatchOnScreen && !wasRunningAtMount) return null;
+
     const { offers, chukker } = clock;
     const toggle = offers.pause ? 'pause' : 'start';
     return (
-        <View style={[styles.strip, { paddingTop: top }]} testID="clock-strip">
+        <View style={[styles.strip, { paddingTop: top, paddingRight: right, paddingLeft: left }]} testID="clock-strip">
             <View style={styles.row}>
                 <ClockDigits clock={clock} fittedSize={38} />
                 <View style={styles.middle}>
@@ -43,12 +49,16 @@ function Strip({ session, match, clock }: ClockedMatch): ReactNode {
                     <AppText variant="bodyStrong">{t('live.phase.ended')}</AppText>
                 )}
             </View>
-            <InlineError message={failure?.message} />
+            {failure && (
+                <View style={styles.error}>
+                    <InlineError message={failure.message} />
+                </View>
+            )}
         </View>
     );
 }
 
-/** Keeps the clock, Pause and "Close now" in reach above an open sheet. */
+/** Keeps the clock, Pause and "Close now" in reach above an open sheet. A stopped clock shows on its own match's screens only. */
 export function ClockStrip(): ReactNode {
     return (
         <OnBoard>
@@ -69,6 +79,7 @@ const styles = StyleSheet.create({
         minHeight: 64,
         paddingHorizontal: space.lg,
     },
+    error: { alignSelf: 'center', width: '100%', maxWidth: size.column, paddingHorizontal: space.lg, paddingBottom: space.sm },
     middle: { flex: 1 },
     toggle: { minWidth: 104 },
 });

@@ -9,6 +9,7 @@ import { resumeRecentMatch } from '../../state/resumeRecentMatch';
 import { useSettings, useWords } from '../../state/settings';
 import { useSignal } from '../../state/signal';
 import { ActiveMatch, type ClockedMatch } from './ActiveMatch';
+import { useMatchAnnouncements } from './useMatchAnnouncements';
 
 function watchAppState(onChange: () => void): () => void {
     const subscription = AppState.addEventListener('change', onChange);
@@ -32,7 +33,7 @@ function MissedBellToast({ session }: ClockedMatch): ReactNode {
     return null;
 }
 
-/** Ties the clock to the device: the foreground, the loaded sounds and the lit screen. */
+/** Ties the clock to the device: the foreground, the loaded sounds, the lit screen and the screen reader. */
 export function MatchVigil(): ReactNode {
     const { sound, keepAwake } = useServices();
     const core = useCore();
@@ -40,6 +41,7 @@ export function MatchVigil(): ReactNode {
     const settings = useSettings();
     const isForeground = useSyncExternalStore(watchAppState, isInForeground);
     const isMatchOn = useSignal(timekeeper.active) !== null && isForeground;
+    useMatchAnnouncements();
 
     useEffect(() => {
         // Told at once rather than after a render, which a phone that is going to sleep may never get to.

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useAppTheme } from '../../styles/theme';
 import { typography, type TextVariant } from '../../styles/typography';
@@ -11,17 +11,18 @@ export interface AppTextProps extends TextProps {
     /** A size worked out from the room there is, which the device's text size then leaves alone. */
     fittedSize?: number;
     centered?: boolean;
+    ref?: Ref<Text>;
 }
 
 /** Barlow's own line height. Less than this cuts the tops off figures on iOS. */
 export const LINE_HEIGHT = 1.2;
 
 export function AppText({ variant = 'body', tone = 'text', color, fittedSize, centered, style, ...rest }: AppTextProps): ReactNode {
-    const { colors, maxTextScale, zoom } = useAppTheme();
-    const size = fittedSize ?? (zoom === 1 ? undefined : typography[variant].fontSize * zoom);
+    const { colors, maxTextScale, fixedTextScale } = useAppTheme();
+    const size = fittedSize ?? (fixedTextScale === undefined ? undefined : typography[variant].fontSize * fixedTextScale);
     return (
         <Text
-            allowFontScaling={fittedSize === undefined && maxTextScale > 1}
+            allowFontScaling={size === undefined && maxTextScale > 1}
             maxFontSizeMultiplier={maxTextScale}
             style={[
                 typography[variant],

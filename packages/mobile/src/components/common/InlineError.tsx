@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space, useAppTheme } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -10,9 +11,10 @@ interface InlineErrorProps {
 
 export function InlineError({ message }: InlineErrorProps): ReactNode {
     const { colors } = useAppTheme();
+    useAnnouncement(message);
     if (!message) return null;
     return (
-        <View role="alert" aria-live="assertive" accessible style={[styles.error, { backgroundColor: colors.errorTint }]}>
+        <View role="alert" accessible style={[styles.error, { backgroundColor: colors.errorTint }]}>
             <Icon name="alert-circle-outline" size={20} color={colors.error} />
             <AppText variant="smallStrong" tone="error" style={styles.message}>
                 {message}

@@ -6,7 +6,16 @@ import { space, useAppTheme } from '../../styles/theme';
 export function Loading(): ReactNode {
     const { t } = useWords();
     const { colors } = useAppTheme();
-    return <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.muted} style={styles.loading} />;
+    // The native ActivityIndicator does not map `aria-label`.
+    return (
+        <ActivityIndicator
+            accessible
+            accessibilityLabel={t('common.loading')}
+            size="large"
+            color={colors.muted}
+            style={styles.loading}
+        />
+    );
 }
 
 const styles = StyleSheet.create({

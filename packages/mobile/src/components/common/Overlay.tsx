@@ -1,17 +1,28 @@
-import { createContext, useContext, useEffect, useEffectEvent, useId, type PropsWithChildren, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useBackButton } from '../../hooks/useBackButton';
+import { moveScreenReaderFocus } from '../../services/screenReader';
 import { Signal, useSignal } from '../../state/signal';
 import { useAppTheme } from '../../styles/theme';
+import { getLastPressedControl } from './Tap';
 
 /** The open overlays' ids, the topmost last. */
 const OverlaysContext = createContext(new Signal<readonly string[]>([]));
 
-/** Takes its children out of reach of screen readers and the Tab key while an overlay covers them. */
+/** Hides its children from screen readers and the Tab key while an overlay covers them, then restores the focus. */
 export function Coverable({ id, children }: PropsWithChildren<{ id?: string }>): ReactNode {
     const isCovered = useSignal(useContext(OverlaysContext)).at(-1) !== id;
+
+    useEffect(() => {
+        if (!isCovered) return undefined;
+        const opener = getLastPressedControl();
+        return () => moveScreenReaderFocus(opener);
+    }, [isCovered]);
+
     return (
-        <View aria-hidden={isCovered} {...{ inert: isCovered }} style={styles.fill}>
+        // A collapsable view exists natively only while `aria-hidden`, so each overlay would detach and reattach every screen.
+        <View collapsable={false} aria-hidden={isCovered} {...{ inert: isCovered }} style={styles.fill}>
             {children}
         </View>
     );
@@ -29,19 +40,12 @@ export function Overlay({ onDismiss, onBack = onDismiss, children }: OverlayProp
     const { colors } = useAppTheme();
     const overlays = useContext(OverlaysContext);
     const id = useId();
-    const handleBack = useEffectEvent(() => {
-        onBack();
-        return true;
-    });
+    useBackButton(onBack);
 
     useEffect(() => {
         Keyboard.dismiss();
         overlays.set([...overlays.get(), id]);
-        const back = Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', () => handleBack()) : null;
-        return () => {
-            back?.remove();
-            overlays.set(overlays.get().filter((other) => other !== id));
-        };
+        return () => overlays.set(overlays.get().filter((other) => other !== id));
     }, [overlays, id]);
 
     return (
@@ -49,6 +53,7 @@ export function Overlay({ onDismiss, onBack = onDismiss, children }: OverlayProp
             <Coverable id={id}>
                 <Pressable
                     aria-hidden
+                    accessible={false}
                     tabIndex={-1}
                     onPress={onDismiss}
                     style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}

@@ -13,7 +13,7 @@ interface PlaceholderProps extends PropsWithChildren {
 /** A screen's empty or error state. The children are the buttons that say what to do next. */
 export function Placeholder({ icon, title, message, children }: PlaceholderProps): ReactNode {
     return (
-        <ScrollView contentContainerStyle={styles.placeholder}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
             <View style={styles.badge}>
                 <Icon name={icon} size={44} color={board.amber} />
             </View>

@@ -1,9 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboard } from '../../hooks/useKeyboard';
 import { board, size, space, useAppTheme } from '../../styles/theme';
 import { ClockPill } from '../clock/ClockPill';
+import { FormScrollView } from './FormScrollView';
 import { Header, type HeaderProps } from './Header';
 import { OnBoard } from './OnBoard';
 
@@ -27,13 +29,14 @@ interface ScreenProps extends HeaderProps, PropsWithChildren {
 export function Screen({ title, parent, actions, hero, footer, scrolls = true, wide, children }: ScreenProps): ReactNode {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
+    const keyboard = useKeyboard();
     const isFocused = useIsFocused();
     const { width } = useWindowDimensions();
     const hasClockRow = actions !== undefined && width < MIN_SINGLE_ROW_WIDTH;
     const column = [styles.column, { maxWidth: wide ? size.twoColumns : size.column }];
     const sides = { paddingLeft: insets.left, paddingRight: insets.right };
-    // Under a tab, the tab bar clears the home bar.
-    const bottomInset = parent === undefined ? 0 : insets.bottom;
+    // The tab bar and the keyboard each cover the home bar.
+    const bottomInset = parent === undefined || keyboard.isOpen ? 0 : insets.bottom;
     return (
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
             <OnBoard>
@@ -49,12 +52,9 @@ export function Screen({ title, parent, actions, hero, footer, scrolls = true, w
                 </View>
             </OnBoard>
             {scrolls ? (
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={[sides, !footer && { paddingBottom: bottomInset }]}
-                >
+                <FormScrollView contentContainerStyle={[sides, !footer && { paddingBottom: bottomInset }]}>
                     <View style={[column, styles.content]}>{children}</View>
-                </ScrollView>
+                </FormScrollView>
             ) : (
                 <View style={[styles.fill, sides]}>
                     <View style={[styles.fill, column]}>{children}</View>
@@ -64,6 +64,7 @@ export function Screen({ title, parent, actions, hero, footer, scrolls = true, w
                 <View
                     style={[
                         styles.footer,
+                        keyboard.needsCompactLayout && styles.hidden,
                         sides,
                         { paddingBottom: bottomInset, backgroundColor: colors.surface, borderColor: colors.hairline },
                     ]}
@@ -81,5 +82,6 @@ const styles = StyleSheet.create({
     column: { width: '100%', alignSelf: 'center' },
     content: { gap: space.md, padding: space.md },
     footer: { borderTopWidth: 1 },
+    hidden: { display: 'none' },
     footerContent: { gap: space.sm, maxWidth: size.column, padding: space.md },
 });

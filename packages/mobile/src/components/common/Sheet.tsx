@@ -1,12 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboard } from '../../hooks/useKeyboard';
 import { useWords } from '../../state/settings';
 import { radius, size, space, useAppTheme } from '../../styles/theme';
 import { ClockStrip } from '../clock/ClockStrip';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 
 interface SheetProps extends PropsWithChildren {
     title: string;
@@ -27,24 +30,29 @@ export function Sheet({ title, subtitle, onClose, onBack, footer, isTall, childr
     const { t } = useWords();
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
+    const keyboard = useKeyboard();
+    const safeAreaStyle = {
+        width: useWindowDimensions().width - insets.left - insets.right,
+        marginLeft: insets.left,
+        marginRight: insets.right,
+        paddingBottom: keyboard.isOpen ? 0 : insets.bottom,
+    };
     return (
         <Overlay onDismiss={onClose} onBack={onBack}>
             <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-                <View style={{ minHeight: insets.top + space.sm }}>
-                    <ClockStrip />
-                </View>
+                <View style={{ minHeight: insets.top + space.sm }}>{!keyboard.needsCompactLayout && <ClockStrip />}</View>
                 <View
                     role="dialog"
                     aria-label={title}
+                    // VoiceOver's escape gesture bubbles through native parents only.
+                    collapsable={false}
                     onAccessibilityEscape={onClose}
-                    style={[styles.sheet, isTall && styles.tall, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+                    style={[styles.sheet, isTall && styles.tall, safeAreaStyle, { backgroundColor: colors.surface }]}
                 >
-                    <View style={[styles.header, !onBack && styles.indented]}>
+                    <View style={[styles.header, !onBack && styles.indented, keyboard.needsCompactLayout && styles.hidden]}>
                         {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
                         <View style={styles.titles}>
-                            <AppText role="heading" aria-level={2} variant="title" style={styles.title}>
-                                {title}
-                            </AppText>
+                            <OverlayTitle title={title} style={styles.title} />
                             {subtitle !== undefined && (
                                 <AppText tone="muted" numberOfLines={1} style={styles.title}>
                                     {subtitle}
@@ -53,14 +61,10 @@ export function Sheet({ title, subtitle, onClose, onBack, footer, isTall, childr
                         </View>
                         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
                     </View>
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
-                        alwaysBounceVertical={false}
-                        contentContainerStyle={styles.content}
-                    >
-                        {children}
-                    </ScrollView>
-                    {footer && <View style={styles.footer}>{footer}</View>}
+                    <FormScrollView alwaysBounceVertical={false}>
+                        <View style={[styles.content, { paddingBottom: footer ? space.sm : space.lg }]}>{children}</View>
+                    </FormScrollView>
+                    {footer && <View style={[styles.footer, { borderColor: colors.hairline }]}>{footer}</View>}
                 </View>
             </KeyboardAvoidingView>
         </Overlay>
@@ -72,7 +76,6 @@ const styles = StyleSheet.create({
     sheet: {
         flexShrink: 1,
         alignSelf: 'center',
-        width: '100%',
         maxWidth: size.column,
         borderTopLeftRadius: radius.xl,
         borderTopRightRadius: radius.xl,
@@ -89,6 +92,7 @@ const styles = StyleSheet.create({
         paddingVertical: space.xs,
     },
     title: { flexShrink: 1 },
-    content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
-    footer: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+    content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },
+    footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md, borderTopWidth: 1 },
+    hidden: { display: 'none' },
 });

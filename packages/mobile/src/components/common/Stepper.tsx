@@ -4,7 +4,9 @@ import { useWords } from '../../state/settings';
 import { radius, size, space, useAppTheme } from '../../styles/theme';
 import { fonts, typography } from '../../styles/typography';
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
+import { useKeyboardProps } from './useKeyboardProps';
 
 export interface StepperProps extends Omit<TextInputProps, 'style'> {
     label: string;
@@ -22,6 +24,7 @@ const INPUT_WIDTH = 58;
 export function Stepper({ label, unit, error, onDecrease, onIncrease, ...input }: StepperProps): ReactNode {
     const { t } = useWords();
     const { colors, maxTextScale } = useAppTheme();
+    const keyboardProps = useKeyboardProps();
     const width = INPUT_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), maxTextScale);
     const stepButton = (icon: 'minus' | 'plus', spoken: string, onPress?: () => void): ReactNode => (
         <IconButton
@@ -56,16 +59,13 @@ export function Stepper({ label, unit, error, onDecrease, onIncrease, ...input }
                             input.readOnly && { color: colors.muted, borderColor: colors.hairline },
                             error !== undefined && { borderWidth: 2, borderColor: colors.error },
                         ]}
+                        {...keyboardProps}
                         {...input}
                     />
                     {stepButton('plus', t('setup.increase', { label }), onIncrease)}
                 </View>
             </View>
-            {error !== undefined && (
-                <AppText role="alert" variant="small" tone="error">
-                    {error}
-                </AppText>
-            )}
+            <FieldError message={error} />
         </View>
     );
 }

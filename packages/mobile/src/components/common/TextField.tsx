@@ -2,7 +2,8 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type TextInput as NativeInput, type StyleProp, type ViewStyle } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { radius, space, useAppTheme } from '../../styles/theme';
-import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+import { useKeyboardProps } from './useKeyboardProps';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'ref'> {
     label: string;
@@ -13,6 +14,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' |
 
 export function TextField({ label, error, containerStyle, style, ...rest }: TextFieldProps): ReactNode {
     const { colors, maxTextScale } = useAppTheme();
+    const keyboardProps = useKeyboardProps();
     return (
         <View style={[styles.field, containerStyle]}>
             <TextInput
@@ -24,13 +26,10 @@ export function TextField({ label, error, containerStyle, style, ...rest }: Text
                 maxFontSizeMultiplier={maxTextScale}
                 outlineStyle={styles.outline}
                 style={[{ backgroundColor: colors.surface }, style]}
+                {...keyboardProps}
                 {...rest}
             />
-            {error !== undefined && (
-                <AppText role="alert" variant="small" tone="error">
-                    {error}
-                </AppText>
-            )}
+            <FieldError message={error} />
         </View>
     );
 }

@@ -21,6 +21,8 @@ export function CorrectionSheet({ session, clock, controls }: LiveProps): ReactN
     };
     return (
         <Sheet title={t('live.correct.title')} onClose={close} footer={<Button label={t('common.done')} onPress={close} />}>
+            {/* The sheet grows upwards, so an error here does not move the buttons between repeated taps. */}
+            <InlineError message={failure?.message} />
             <ClockDigits clock={clock} fittedSize={72} centered />
             <View style={styles.steps}>
                 {STEPS.map((seconds) => (
@@ -38,7 +40,6 @@ export function CorrectionSheet({ session, clock, controls }: LiveProps): ReactN
             <AppText variant="small" tone="muted">
                 {t('live.correct.help')}
             </AppText>
-            <InlineError message={failure?.message} />
         </Sheet>
     );
 }

@@ -1,6 +1,6 @@
 import { findPlay } from '@campana/rules';
-import { Redirect, useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { Redirect, useFocusEffect, useNavigation } from 'expo-router';
+import { useCallback, useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCore } from '../../state/core';
@@ -31,6 +31,10 @@ export function LiveBoard({ session, match, clock }: ClockedMatch): ReactNode {
     const height = window.height - top - bottom;
     const metrics = useMemo(() => boardMetrics({ width, height }), [width, height]);
 
+    const navigation = useNavigation();
+    // From iOS 26 a swipe anywhere navigates back, so a thumb that slides on a goal button would leave Live.
+    useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+
     useFocusEffect(
         useCallback(() => {
             timekeeper.attend(session);
@@ -52,7 +56,7 @@ export function LiveBoard({ session, match, clock }: ClockedMatch): ReactNode {
                 { paddingTop: top, paddingRight: right, paddingBottom: bottom + metrics.gap, paddingLeft: left },
             ]}
         >
-            <OnBoard isBig={metrics.isBig}>
+            <OnBoard isBig={metrics.isBig} maxTextScale={metrics.maxTextScale}>
                 <LiveHeader {...props} />
                 <View style={styles.board}>{metrics.isWide ? <WideBoard {...props} /> : <PhoneBoard {...props} />}</View>
             </OnBoard>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useWords } from '../../state/settings';
 import { radius, space, useAppTheme } from '../../styles/theme';
 import { AppText, Button, IconButton, type ButtonProps } from '../common';
@@ -14,6 +15,7 @@ export interface NoticeProps {
 export function Notice({ message, isError, action, onDismiss }: NoticeProps): ReactNode {
     const { t } = useWords();
     const { colors } = useAppTheme();
+    useAnnouncement(isError ? message : null);
     return (
         <View
             role={isError ? 'alert' : undefined}

@@ -32,7 +32,12 @@ export function ScorerSheet({ session, match, goal, onClose }: ScorerSheetProps)
 
     if (goal.side === null) return null;
     return (
-        <Sheet title={t('live.scorer.title')} subtitle={stampLabel(goal)} onClose={onClose}>
+        <Sheet
+            title={t('live.scorer.title')}
+            subtitle={stampLabel(goal)}
+            onClose={onClose}
+            footer={failure && <InlineError message={failure.message} />}
+        >
             <TeamLabel team={match.teams[goal.side]} />
             {description && (
                 <Button
@@ -48,7 +53,6 @@ export function ScorerSheet({ session, match, goal, onClose }: ScorerSheetProps)
                 value={goal.playerId || goal.credit ? goal : null}
                 onChange={setScorer}
             />
-            <InlineError message={failure?.message} />
         </Sheet>
     );
 }

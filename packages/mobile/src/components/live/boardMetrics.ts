@@ -1,4 +1,5 @@
 import type { Size } from '../../hooks/useMeasure';
+import { boardTheme } from '../../styles/theme';
 
 export interface BoardMetrics {
     /** Two columns: on a tablet, or a phone on its side. */
@@ -8,6 +9,8 @@ export interface BoardMetrics {
     /** The width that the clock has. */
     readonly faceWidth: number;
     readonly gap: number;
+    /** The largest text scale at which the banner and the open penalty's row fit `faceWidth`. */
+    readonly maxTextScale: number;
     readonly goalWidth: number;
     readonly goalHeight: number;
     readonly mainHeight: number;
@@ -16,6 +19,9 @@ export interface BoardMetrics {
 }
 
 export const BOARD_MARGIN = 12;
+
+/** The width that the longest Spanish row needs at a text scale of 1. */
+const MIN_FACE_WIDTH = 280;
 
 const between = (min: number, value: number, max: number): number => Math.round(Math.min(max, Math.max(min, value)));
 
@@ -26,7 +32,8 @@ export function boardMetrics({ width, height }: Size): BoardMetrics {
     const gap = height < 640 ? 6 : 10;
     const faceWidth = isWide ? Math.round((inner - BOARD_MARGIN) * 0.54) : inner;
     const goalWidth = ((isWide ? inner - BOARD_MARGIN - faceWidth : inner) - gap) / 2;
-    const shared = { isWide, isBig: width >= 1000 && height >= 700, faceWidth, gap, goalWidth };
+    const maxTextScale = Math.max(1, Math.min(boardTheme.maxTextScale, faceWidth / MIN_FACE_WIDTH));
+    const shared = { isWide, isBig: width >= 1000 && height >= 700, faceWidth, gap, goalWidth, maxTextScale };
     if (!isWide) {
         const hasTiles = height >= 740;
         return {

@@ -1,6 +1,7 @@
-import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
+import { announceMessage } from '../../services/screenReader';
 import { DialogsContext, type Dialogs, type Toast } from '../../state/dialogs';
 import { radius, size } from '../../styles/theme';
 import { fonts } from '../../styles/typography';
@@ -11,6 +12,11 @@ import { QuestionDialog, type QuestionDialogProps } from './QuestionDialog';
 export function DialogHost({ children }: PropsWithChildren): ReactNode {
     const [asking, setAsking] = useState<QuestionDialogProps | null>(null);
     const [toast, setToast] = useState<(Toast & { serial: number }) | null>(null);
+
+    useEffect(() => {
+        // Snackbar is a live region, which iOS ignores.
+        if (toast && Platform.OS === 'ios') announceMessage(toast.message);
+    }, [toast]);
 
     const dialogs = useMemo((): Dialogs => {
         const ask: Dialogs['ask'] = (question) =>

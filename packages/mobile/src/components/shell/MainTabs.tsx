@@ -21,10 +21,11 @@ interface TabBarProps {
 function TabBar({ current, onOpen }: TabBarProps): ReactNode {
     const { t } = useWords();
     const { colors } = useAppTheme();
-    const { bottom } = useSafeAreaInsets();
+    const { right, bottom, left } = useSafeAreaInsets();
+    const safeAreaStyle = { paddingRight: right, paddingBottom: bottom, paddingLeft: left };
     const isShort = useWindowDimensions().height < 480;
     return (
-        <View style={[styles.bar, { paddingBottom: bottom, backgroundColor: colors.surface, borderColor: colors.hairline }]}>
+        <View style={[styles.bar, safeAreaStyle, { backgroundColor: colors.surface, borderColor: colors.hairline }]}>
             <View role="navigation" style={styles.tabs}>
                 {TABS.map(({ route, title, icon }) => {
                     const selected = route === current;

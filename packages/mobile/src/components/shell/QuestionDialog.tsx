@@ -1,33 +1,34 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Question } from '../../state/dialogs';
 import { useWords } from '../../state/settings';
 import { radius, space, useAppTheme } from '../../styles/theme';
-import { AppText, Button, Overlay } from '../common';
+import { AppText, Button, Overlay, OverlayTitle } from '../common';
 
 export interface QuestionDialogProps {
     question: Question<unknown>;
-    /** Called with the answer's place in the list, or null when cancelled. */
+    /** Called with the answer's index, or null when cancelled. */
     onAnswer: (index: number | null) => void;
 }
 
 export function QuestionDialog({ question, onAnswer }: QuestionDialogProps): ReactNode {
     const { t } = useWords();
     const { colors } = useAppTheme();
+    const { top, right, bottom, left } = useSafeAreaInsets();
     const cancel = (): void => onAnswer(null);
     return (
         <Overlay onDismiss={cancel}>
-            <View style={styles.layer}>
+            <View style={[styles.layer, { marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left }]}>
                 <View
                     role="alertdialog"
                     aria-label={question.title}
+                    collapsable={false}
                     onAccessibilityEscape={cancel}
                     style={[styles.dialog, { backgroundColor: colors.surface }]}
                 >
                     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-                        <AppText role="heading" aria-level={2} variant="title">
-                            {question.title}
-                        </AppText>
+                        <OverlayTitle title={question.title} />
                         {question.message !== undefined && <AppText tone="muted">{question.message}</AppText>}
                         <View style={styles.answers}>
                             {question.answers.map(({ label, isDestructive }, index) => (

@@ -36,6 +36,12 @@ export const live = {
     undone: 'Undone: %{play}',
     scorer: { add: 'Add scorer', change: 'Change scorer', title: 'Who scored?', fromPenalty: 'From the penalty' },
     backToLive: 'Live match: %{clock}',
+    announce: {
+        goal: 'Goal for %{team}. %{score}',
+        goalRemoved: 'Goal for %{team} removed. %{score}',
+        scoreCorrected: 'Score corrected. %{score}',
+        finished: 'Match finished',
+    },
     sound: {
         off: 'Sound off',
         turnOn: 'Turn sound on',

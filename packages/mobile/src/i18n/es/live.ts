@@ -38,6 +38,12 @@ export const live: typeof english = {
     undone: 'Deshecho: %{play}',
     scorer: { add: 'Anotar goleador', change: 'Cambiar goleador', title: '¿Quién hizo el gol?', fromPenalty: 'Fue el penal' },
     backToLive: 'Partido en vivo: %{clock}',
+    announce: {
+        goal: 'Gol de %{team}. %{score}',
+        goalRemoved: 'Gol de %{team} anulado. %{score}',
+        scoreCorrected: 'Marcador corregido. %{score}',
+        finished: 'Partido finalizado',
+    },
     sound: {
         off: 'Sin sonido',
         turnOn: 'Activar sonido',
