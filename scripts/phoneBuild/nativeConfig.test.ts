@@ -61,6 +61,24 @@ describe('the generated Android project', () => {
         expect(read('android/app/src/main/res/xml/locales_config.xml').match(/(?<=android:name=")\w+/g)).toEqual(['en', 'es']);
     });
 
+    it("has Campana's identifier", () => {
+        expect(read('android/app/build.gradle')).toContain("applicationId 'app.campana.polo'");
+    });
+
+    it('has a navy splash screen', () => {
+        expect(read('android/app/src/main/res/values/colors.xml')).toContain('"splashscreen_background">#0A1628<');
+    });
+
+    it('delivers the back gesture to BackHandler', async () => {
+        const application = AndroidConfig.Manifest.getMainApplicationOrThrow(await manifestOf('main'));
+        expect(application.$['android:enableOnBackInvokedCallback']).toBe('false');
+    });
+
+    it('does not pan the window for the keyboard', async () => {
+        const activity = AndroidConfig.Manifest.getMainActivityOrThrow(await manifestOf('main'));
+        expect(activity.$['android:windowSoftInputMode']).toBe('adjustResize');
+    });
+
     it('has a themed icon', () => {
         expect(read('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toContain('<monochrome');
     });
@@ -82,6 +100,11 @@ describe('the generated iOS project', () => {
         expect(ios.infoPlist.CFBundleLocalizations).toEqual(['en', 'es']);
         expect(strings('en')).toContain(ios.infoPlist.NSPhotoLibraryAddUsageDescription);
         expect(strings('es')).toMatch(/NSPhotoLibraryAddUsageDescription.*planilla/);
+    });
+
+    it("has Campana's name and identifier", () => {
+        expect(ios.infoPlist.CFBundleDisplayName).toBe('Campana');
+        expect(read('ios/Campana.xcodeproj/project.pbxproj')).toMatch(/PRODUCT_BUNDLE_IDENTIFIER = "?app\.campana\.polo/);
     });
 
     it('turns on its side', () => {
