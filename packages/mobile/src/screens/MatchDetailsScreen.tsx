@@ -36,7 +36,7 @@ export const MatchDetailsScreen = withMatch(function MatchDetails({ session, mat
             initial={setupOf(match)}
             isClockFixed={hasPlayBegun(match)}
             proNotice={lacksPlayers && <MissingPlayers match={match} onComplete={openLineups} />}
-            action={{ label: t('common.save'), icon: 'check' }}
+            action={{ kind: 'primary', label: t('common.save'), icon: 'check' }}
             error={failure?.message}
             save={saveSetup}
             onSaved={(saved) => goBack(homeHref(saved))}

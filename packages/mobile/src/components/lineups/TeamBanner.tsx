@@ -22,7 +22,13 @@ export function TeamBanner({ form, side, name, colorHex }: TeamBannerProps): Rea
     const ink = inkOn(colorHex);
     return (
         <View style={[styles.banner, { backgroundColor: colorHex, borderColor: edgeOn(colorHex, colors.surface) }]}>
-            <AppText role="heading" aria-level={2} variant="heading" color={ink} style={styles.name}>
+            <AppText
+                role="heading"
+                aria-level={2}
+                variant={name.length > 24 ? 'smallStrong' : 'heading'}
+                color={ink}
+                style={styles.name}
+            >
                 {name}
             </AppText>
             <View accessible role="group" aria-label={`${caption}: ${total ?? t('lineups.unknown')}`} style={styles.total}>

@@ -14,13 +14,19 @@ interface SeasonFallbackProps {
     query: StoreQueryState<SeasonMatches>;
 }
 
-/** The page of a team or tournament while it loads, after a failed read, or when no match counts. */
+/** The page of a team or tournament while it loads, after a failed read, or when no match names it or counts. */
 export function SeasonFallback({ kind, name, query }: SeasonFallbackProps): ReactNode {
     const { t } = useWords();
+    const isMissing = name === undefined && query.data?.unreadableCount === 0;
+    const textKey = isMissing ? (`season.${kind}.missing` as const) : 'season.noResults';
     return (
         <Screen wide title={name ?? t(`common.screens.${kind}`)} parent={`/${kind}s`} scrolls={false}>
             {query.data ? (
-                <Placeholder icon="chart-bar" title={t('season.noResults.title')} message={t('season.noResults.message')}>
+                <Placeholder
+                    icon={isMissing ? 'alert-circle-outline' : 'chart-bar'}
+                    title={t(`${textKey}.title`)}
+                    message={t(`${textKey}.message`)}
+                >
                     <UnreadableNotice count={query.data.unreadableCount} />
                     <Button label={t('common.toMatches')} onPress={() => router.dismissTo('/')} />
                 </Placeholder>

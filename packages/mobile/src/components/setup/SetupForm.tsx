@@ -17,7 +17,7 @@ interface SetupFormProps {
     isClockFixed?: boolean;
     /** Shown under the mode while PRO is chosen. */
     proNotice?: ReactNode;
-    action: Pick<ButtonProps, 'label' | 'icon' | 'trailingIcon'>;
+    action: Pick<ButtonProps, 'kind' | 'label' | 'icon' | 'trailingIcon'>;
     error: string | undefined;
     /** Resolves to the saved match, or to null with `error` set. `selectedTeamKeys` are the teams chosen from suggestions. */
     save: (setup: MatchSetup, selectedTeamKeys: readonly string[]) => Promise<Match | null>;

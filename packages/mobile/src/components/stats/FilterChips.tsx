@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, size, space, useAppTheme } from '../../styles/theme';
 import { AppText, Tap } from '../common';
+
+const CHIP_HEIGHT = 36;
+/** Part of each touch target, so that a match of six chukkers fits in 390 dp. */
+const CHIP_GAP = 6;
 
 interface FilterChipsProps<T> {
     groupLabel: string;
@@ -20,21 +24,18 @@ export function FilterChips<T>({ groupLabel, options, selectedValue, onChange }:
             role="group"
             aria-label={groupLabel}
             showsHorizontalScrollIndicator={false}
+            style={styles.scroller}
             contentContainerStyle={styles.options}
         >
             {options.map(({ value, text, label = text }) => {
                 const isSelected = value === selectedValue;
                 return (
-                    <Tap
-                        key={text}
-                        label={label}
-                        selected={isSelected}
-                        onPress={() => onChange(value)}
-                        style={[styles.option, { backgroundColor: isSelected ? colors.primary : colors.tint }]}
-                    >
-                        <AppText variant="smallStrong" color={isSelected ? colors.onPrimary : colors.text}>
-                            {text}
-                        </AppText>
+                    <Tap key={text} label={label} selected={isSelected} onPress={() => onChange(value)} style={styles.target}>
+                        <View style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.tint }]}>
+                            <AppText variant="smallStrong" color={isSelected ? colors.onPrimary : colors.text}>
+                                {text}
+                            </AppText>
+                        </View>
                     </Tap>
                 );
             })}
@@ -43,13 +44,15 @@ export function FilterChips<T>({ groupLabel, options, selectedValue, onChange }:
 }
 
 const styles = StyleSheet.create({
-    options: { gap: 2 },
-    option: {
+    // Cancels the screen's padding, so that chips scroll to the window's edge.
+    scroller: { marginHorizontal: -space.md, marginVertical: -(size.target - CHIP_HEIGHT) / 2 },
+    options: { paddingHorizontal: space.md - CHIP_GAP / 2 },
+    target: { justifyContent: 'center', minWidth: size.target, minHeight: size.target, paddingHorizontal: CHIP_GAP / 2 },
+    chip: {
         alignItems: 'center',
         justifyContent: 'center',
-        minWidth: size.target,
-        minHeight: size.target,
-        paddingHorizontal: space.sm + 2,
+        minHeight: CHIP_HEIGHT,
+        paddingHorizontal: space.md,
         borderRadius: radius.md,
     },
 });

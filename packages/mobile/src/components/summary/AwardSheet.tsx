@@ -35,12 +35,8 @@ function CandidateRow({ candidate: { player, figures }, team, isSelected, onPres
             ]}
         >
             <View style={styles.text}>
-                <View style={styles.identity}>
-                    <AppText variant="bodyStrong" style={styles.name}>
-                        {name}
-                    </AppText>
-                    <TeamLabel team={{ ...team, name: `${team.name} · ${role}` }} variant="small" tone="muted" />
-                </View>
+                <AppText variant="bodyStrong">{name}</AppText>
+                <TeamLabel team={{ ...team, name: `${team.name} · ${role}` }} variant="small" tone="muted" />
                 {figures !== '' && (
                     <AppText variant="small" tone="muted">
                         {figures}
@@ -94,6 +90,4 @@ const styles = StyleSheet.create({
         borderRadius: radius.md,
     },
     text: { flex: 1, gap: 2 },
-    identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
-    name: { flexShrink: 1 },
 });

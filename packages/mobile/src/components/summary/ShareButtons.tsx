@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { paperOf } from '../../record/pdf/paper';
 import { recordHtml } from '../../record/pdf/recordHtml';
 import { pictureVersions } from '../../record/pictureSize';
@@ -15,11 +15,15 @@ import { Button, InlineError } from '../common';
 import { RecordPicture } from '../record/RecordPicture';
 import { usePictureCapture } from '../record/usePictureCapture';
 
+/** Below this width, the Spanish labels wrap at the regular button size. */
+const MIN_REGULAR_WIDTH = 375;
+
 export function ShareButtons({ session }: { session: MatchSession }): ReactNode {
     const words = useWords();
     const { sharing } = useServices();
     const { share, pendingKind, hasFailed } = useShare();
     const { capturePicture, stage } = usePictureCapture();
+    const buttonSize = useWindowDimensions().width < MIN_REGULAR_WIDTH ? 'small' : 'regular';
 
     const savedContent = async (): Promise<RecordContent> => {
         await session.idle();
@@ -45,6 +49,7 @@ export function ShareButtons({ session }: { session: MatchSession }): ReactNode 
                 <Button
                     icon="image-outline"
                     label={words.t('summary.shareImage')}
+                    size={buttonSize}
                     busy={pendingKind === 'png'}
                     onPress={() => share('png', makePicture)}
                     style={styles.button}
@@ -52,6 +57,7 @@ export function ShareButtons({ session }: { session: MatchSession }): ReactNode 
                 <Button
                     icon="file-document-outline"
                     label={words.t('summary.sharePdf')}
+                    size={buttonSize}
                     busy={pendingKind === 'pdf'}
                     onPress={() => share('pdf', makePdf)}
                     style={styles.button}
@@ -64,5 +70,5 @@ export function ShareButtons({ session }: { session: MatchSession }): ReactNode 
 
 const styles = StyleSheet.create({
     buttons: { flexDirection: 'row', gap: space.sm },
-    button: { flex: 1 },
+    button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,33 +1,32 @@
 import { clockOffers, currentChukker, recordFileName } from '@campana/rules';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDialogs } from '../../state/dialogs';
 import { matchHref, type MatchPage } from '../../state/navigation';
 import { useWords } from '../../state/settings';
 import { useCommands } from '../../state/useCommands';
 import { ShareMatchRow } from '../backup/ShareMatchRow';
-import { IconButton, InlineError, ListRow, Sheet } from '../common';
+import { InlineError, ListRow, Sheet } from '../common';
 import { CsvExportRows } from '../export/CsvExportRows';
 import type { MatchProps } from '../shell/withMatch';
 
-export function SummaryMenu({ session, match }: MatchProps): ReactNode {
+interface SummaryMenuProps extends MatchProps {
+    onClose: () => void;
+}
+
+export function SummaryMenu({ session, match, onClose }: SummaryMenuProps): ReactNode {
     const { t } = useWords();
     const { confirm } = useDialogs();
-    const { run, failure, clearFailure } = useCommands(session);
-    const [isOpen, setIsOpen] = useState(false);
+    const { run, failure } = useCommands(session);
     const chukker = currentChukker(match);
 
-    const close = (): void => {
-        setIsOpen(false);
-        clearFailure();
-    };
     const goTo = (page: MatchPage): void => {
-        close();
+        onClose();
         router.navigate(matchHref(match.id, page));
     };
     const startRematch = (): void => {
-        close();
+        onClose();
         router.navigate({ pathname: '/match/new', params: { rematchOf: match.id } });
     };
     const reopen = async (): Promise<void> => {
@@ -37,28 +36,18 @@ export function SummaryMenu({ session, match }: MatchProps): ReactNode {
     };
 
     return (
-        <>
-            <IconButton icon="dots-vertical" label={t('common.more')} onPress={() => setIsOpen(true)} />
-            {isOpen && (
-                <Sheet title={t('common.more')} onClose={close}>
-                    <View>
-                        <ListRow leadsOn icon="account-group" label={t('common.screens.lineups')} onPress={() => goTo('lineups')} />
-                        <ListRow
-                            leadsOn
-                            icon="pencil-outline"
-                            label={t('common.screens.details')}
-                            onPress={() => goTo('details')}
-                        />
-                        <ListRow leadsOn icon="repeat" label={t('summary.rematch')} onPress={startRematch} />
-                        <ShareMatchRow match={match} />
-                        <CsvExportRows fileName={recordFileName(match)} matchIds={[match.id]} />
-                        {chukker && clockOffers(match, chukker).reopenChukker && (
-                            <ListRow icon="restore" label={t('summary.reopen.label')} onPress={reopen} />
-                        )}
-                    </View>
-                    <InlineError message={failure?.message} />
-                </Sheet>
-            )}
-        </>
+        <Sheet title={t('common.more')} onClose={onClose}>
+            <View>
+                <ListRow leadsOn icon="account-group" label={t('common.screens.lineups')} onPress={() => goTo('lineups')} />
+                <ListRow leadsOn icon="pencil-outline" label={t('common.screens.details')} onPress={() => goTo('details')} />
+                <ListRow leadsOn icon="repeat" label={t('summary.rematch')} onPress={startRematch} />
+                <ShareMatchRow match={match} />
+                <CsvExportRows fileName={recordFileName(match)} matchIds={[match.id]} />
+                {chukker && clockOffers(match, chukker).reopenChukker && (
+                    <ListRow icon="restore" label={t('summary.reopen.label')} onPress={reopen} />
+                )}
+            </View>
+            <InlineError message={failure?.message} />
+        </Sheet>
     );
 }

@@ -1,13 +1,14 @@
 import { isStartMissing, type Match } from '@campana/rules';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { resultContent } from '../../record/resultContent';
 import { useWords } from '../../state/settings';
-import { board, radius, size, space } from '../../styles/theme';
-import { Button, Card, Columns, OnBoard, Screen } from '../common';
+import { size } from '../../styles/theme';
+import { Button, Card, Columns, IconButton, Screen } from '../common';
 import { HandicapStartRow } from '../handicap/HandicapStartRow';
 import { ResultBoard } from '../record/ResultBoard';
 import { ProgressionCard } from '../score/ProgressionCard';
+import { HeroBand } from '../season/HeroBand';
 import { MatchLinks } from '../shell/MatchLinks';
 import type { MatchProps } from '../shell/withMatch';
 import { AwardCard } from './AwardCard';
@@ -18,9 +19,6 @@ import { SummaryMenu } from './SummaryMenu';
 import { UndoGoldenGoal } from './UndoGoldenGoal';
 import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 
-/** In a shorter window the score scrolls with the cards, which would otherwise have no room. */
-const FIXED_SCORE_FROM = 620;
-
 /** Typing observations saves a new match at each key, and must not redraw the rest. */
 const isSameButForObservations = ({ match: before }: MatchProps, { match: after }: MatchProps): boolean =>
     (Object.keys(after) as (keyof Match)[]).every((key) => key === 'observations' || before[key] === after[key]);
@@ -30,9 +28,9 @@ export const SummaryPage = memo(function SummaryPage({ session, match }: MatchPr
     const { height } = useWindowDimensions();
     // The keyboard leaves room for the observations alone.
     const isTyping = useIsKeyboardOpen();
-    const isScoreFixed = height >= FIXED_SCORE_FROM;
+    const [isMenuOpen, setIsMenuOpen] = useState(false);
     const score = (
-        <View style={isScoreFixed ? styles.fixedScore : styles.scoreCard}>
+        <View style={styles.score}>
             <ResultBoard
                 teams={match.teams}
                 result={resultContent(match, words)}
@@ -44,7 +42,7 @@ export const SummaryPage = memo(function SummaryPage({ session, match }: MatchPr
     const links = (
         <>
             <MatchLinks matchId={match.id} />
-            <SummaryMenu session={session} match={match} />
+            <IconButton icon="dots-vertical" label={words.t('common.more')} onPress={() => setIsMenuOpen(true)} />
         </>
     );
     return (
@@ -53,14 +51,13 @@ export const SummaryPage = memo(function SummaryPage({ session, match }: MatchPr
             title={words.t('common.screens.summary')}
             parent="/"
             actions={isTyping ? <Button kind="text" label={words.t('common.done')} onPress={() => Keyboard.dismiss()} /> : links}
-            hero={isScoreFixed && !isTyping && score}
             footer={<ShareButtons session={session} />}
         >
+            {!isTyping && <HeroBand>{score}</HeroBand>}
             <Columns
                 first={
                     !isTyping && (
                         <>
-                            {!isScoreFixed && <OnBoard>{score}</OnBoard>}
                             <UndoGoldenGoal session={session} match={match} />
                             {isStartMissing(match) && (
                                 <Card>
@@ -79,11 +76,11 @@ export const SummaryPage = memo(function SummaryPage({ session, match }: MatchPr
                     </>
                 }
             />
+            {isMenuOpen && <SummaryMenu session={session} match={match} onClose={() => setIsMenuOpen(false)} />}
         </Screen>
     );
 }, isSameButForObservations);
 
 const styles = StyleSheet.create({
-    fixedScore: { alignSelf: 'center', width: '100%', maxWidth: size.column, padding: space.md, paddingTop: 0 },
-    scoreCard: { padding: space.md, borderRadius: radius.lg, backgroundColor: board.navy },
+    score: { alignSelf: 'center', width: '100%', maxWidth: size.column },
 });

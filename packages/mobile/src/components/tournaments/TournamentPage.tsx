@@ -2,7 +2,7 @@ import { splitIntoEditions, type MatchDigest } from '@campana/rules';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useWords } from '../../state/settings';
 import { buildTournamentContent } from '../../stats/tournamentContent';
-import { Columns, Screen } from '../common';
+import { Columns, IconButton, Screen } from '../common';
 import { ResultsCard } from '../season/ResultsCard';
 import { SeasonHero } from '../season/SeasonHero';
 import { UnreadableNotice } from '../season/UnreadableNotice';
@@ -22,6 +22,7 @@ interface TournamentPageProps {
 /** Opens on the latest edition. */
 export function TournamentPage({ name, digests, unreadableCount }: TournamentPageProps): ReactNode {
     const words = useWords();
+    const [isMenuOpen, setIsMenuOpen] = useState(false);
     const editions = useMemo(() => splitIntoEditions(digests), [digests]);
     const [selectedLabel, setSelectedLabel] = useState(editions[0]?.label ?? null);
     // Editing a match's date can remove the selected edition.
@@ -35,7 +36,7 @@ export function TournamentPage({ name, digests, unreadableCount }: TournamentPag
             wide
             title={words.t('common.screens.tournament')}
             parent="/tournaments"
-            actions={<TournamentMenu content={content} />}
+            actions={<IconButton icon="dots-vertical" label={words.t('common.more')} onPress={() => setIsMenuOpen(true)} />}
             footer={<ShareTournamentButton content={content} />}
         >
             <SeasonHero kind="tournament" name={name} caption={content.dateRange}>
@@ -52,6 +53,7 @@ export function TournamentPage({ name, digests, unreadableCount }: TournamentPag
                 }
                 second={<ResultsCard matches={content.matches} />}
             />
+            {isMenuOpen && <TournamentMenu content={content} onClose={() => setIsMenuOpen(false)} />}
         </Screen>
     );
 }

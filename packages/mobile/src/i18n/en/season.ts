@@ -24,6 +24,7 @@ export const season = {
     showMore: { results: 'More results', players: 'More players', teams: 'More teams' },
     team: {
         empty: { title: 'No teams yet', message: 'Name the teams when you set up a match, and their season builds up here.' },
+        missing: { title: 'Team not found', message: 'It may have been renamed, or its matches deleted from this phone.' },
         form: 'Recent form',
         formSpoken: 'Recent form, oldest first: %{outcomes}',
         opponents: 'Opponents',
@@ -45,6 +46,8 @@ export const season = {
             title: 'No tournaments yet',
             message: 'Name the tournament when you set up a match, and its table builds up here.',
         },
+        missing: { title: 'Tournament not found', message: 'It may have been renamed, or its matches deleted from this phone.' },
+        latestResult: 'Latest result',
         table: 'Table',
         rankingRule: 'Ranked by wins, then goal difference, then goals for. The tournament’s own rules may differ.',
         unnamedTeams: 'Teams left unnamed are not in the table.',

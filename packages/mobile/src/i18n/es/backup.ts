@@ -5,7 +5,7 @@ export const backup: typeof english = {
     dialogTitle: 'Copia de seguridad de Campana',
     fileName: 'Campana-copia-%{date}',
     hint: 'Tus partidos se guardan solo en este teléfono. Conserva una copia en otro lugar.',
-    all: { label: 'Copiar todos los partidos', detail: 'Un archivo, para guardar o enviar' },
+    all: { label: 'Crear una copia', detail: 'Todos los partidos en un archivo' },
     single: { label: 'Enviar a otro teléfono', detail: 'Se restaura desde sus Ajustes' },
     restore: { label: 'Restaurar desde un archivo', detail: 'Antes verás qué se agrega' },
     progress: { backup: 'Preparando la copia', check: 'Revisando el archivo', restore: 'Restaurando' },

@@ -3,8 +3,8 @@ import type { handicap as english } from '../en/handicap';
 export const handicap: typeof english = {
     title: 'Goles de ventaja',
     startsWith: { one: '%{team} empieza con %{goals} gol', other: '%{team} empieza con %{goals} goles' },
-    level: 'Los equipos empiezan iguales',
-    missing: 'Carga los ocho hándicaps, o toca para escribirlos',
+    level: 'Ningún equipo recibe ventaja',
+    missing: 'Completa los ocho hándicaps o toca para anotar la ventaja',
     missingNotice: 'El partido es con hándicap, pero falta la ventaja.',
     set: 'Anotarla',
     explanation: 'El equipo de menor hándicap recibe la diferencia × chukkers ÷ 6. Toda fracción cuenta como medio gol.',

@@ -2,8 +2,8 @@ import type { matches as english } from '../en/matches';
 
 export const matches: typeof english = {
     newMatch: 'Nuevo partido',
-    empty: { title: 'Aún no hay partidos', message: 'Prepara uno, y Campana lleva el reloj, las campanas y el marcador.' },
-    loadFailed: { title: 'No se pudieron leer tus partidos', message: 'No se borró nada. Intenta de nuevo.' },
+    empty: { title: 'Todavía no hay partidos', message: 'Crea uno y Campana lleva el reloj, las campanas y el marcador.' },
+    loadFailed: { title: 'No se pudieron leer tus partidos', message: 'No se borró nada. Inténtalo de nuevo.' },
     section: { upcoming: 'Próximos', today: 'Hoy', earlier: 'Anteriores' },
     status: {
         setup: 'En preparación',
@@ -22,7 +22,7 @@ export const matches: typeof english = {
         close: 'Cerrar la búsqueda',
         hint: 'Equipo, torneo o sede',
         empty: 'No se encontró ningún partido',
-        emptyMessage: 'Prueba con menos palabras, o con parte de un nombre.',
+        emptyMessage: 'Prueba con menos palabras o con parte de un nombre.',
     },
     rematch: 'Revancha',
     options: 'Opciones de %{match}',
@@ -31,6 +31,6 @@ export const matches: typeof english = {
         title: '¿Eliminar este partido?',
         message: 'Se eliminará %{match}, con sus formaciones y jugadas. No se puede deshacer.',
         unreadable: 'Se eliminará lo que queda de él. No se puede deshacer.',
-        failed: 'No se pudo eliminar el partido y sigue aquí. Intenta de nuevo.',
+        failed: 'No se pudo eliminar el partido y sigue aquí. Inténtalo de nuevo.',
     },
 };

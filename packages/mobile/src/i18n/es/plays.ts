@@ -21,14 +21,14 @@ export const plays: typeof english = {
     },
     field: {
         team: 'Equipo',
-        scoredBy: 'Goleador',
+        scoredBy: 'Autor del gol',
         fouledTeam: 'Equipo que recibió la falta',
         cornerTeam: 'Equipo que lo ejecuta',
         penalty: 'Penal',
         offender: 'Cometida por',
         taker: 'Ejecutor',
-        outcome: 'Tiro, ahora o después',
-        wonBy: 'Lo ganó un equipo, o uno de sus jugadores',
+        outcome: 'Resultado, ahora o después',
+        wonBy: 'Equipo o jugador que lo ganó',
         player: 'Jugador',
         optionalTeam: 'Equipo (opcional)',
         optionalPlayer: 'Jugador (opcional)',
@@ -50,7 +50,7 @@ export const plays: typeof english = {
     },
     deleteScored: {
         title: 'Este penal fue convertido',
-        message: '¿Su gol se mantiene?',
+        message: '¿Se mantiene el gol?',
         keep: 'Mantener el gol',
         both: 'Eliminar los dos',
     },
@@ -61,5 +61,5 @@ export const plays: typeof english = {
         confirm: 'Cambiar el resultado',
     },
     discard: { title: '¿Descartar lo que escribiste?', confirm: 'Descartar' },
-    bell: { rangAt: 'Si sonó en otro momento del tiempo adicional, corrige su tiempo.' },
+    bell: { rangAt: 'Si sonó en otro momento del tiempo adicional, corrígelo.' },
 };

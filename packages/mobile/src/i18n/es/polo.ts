@@ -31,8 +31,8 @@ export const polo: typeof english = {
         p6: 'Córner',
         other: 'Otro penal',
     },
-    outcome: { open: 'Pendiente', scored: 'Convertido', missed: 'Errado', noShot: 'Sin tiro' },
-    credit: { ownGoal: 'Gol en contra', pony: 'Caballo', unknown: 'No se sabe' },
+    outcome: { open: 'Sin anotar', scored: 'Gol', missed: 'Errado', noShot: 'Sin tiro' },
+    credit: { ownGoal: 'Gol en contra', pony: 'Caballo', unknown: 'Sin dato' },
     endReason: { closedAtPlay: 'Cerrado en la jugada', goldenGoal: 'Gol de oro', manual: 'Terminado antes de tiempo' },
     detail: {
         by: 'De %{name}',

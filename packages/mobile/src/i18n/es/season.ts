@@ -7,10 +7,10 @@ export const season: typeof english = {
     countingRule:
         'No cuentan los partidos suspendidos ni los que no terminaron. Los goles a favor y en contra incluyen los de ventaja.',
     unreadable: {
-        one: 'No se pudo leer 1 partido, que falta en estas cifras.',
-        other: 'No se pudieron leer %{count} partidos, que faltan en estas cifras.',
+        one: 'No se pudo leer 1 partido, que falta en estas estadísticas.',
+        other: 'No se pudieron leer %{count} partidos, que faltan en estas estadísticas.',
     },
-    noResults: { title: 'Sin partidos terminados', message: 'Las cifras aparecen aquí cuando un partido se juega hasta el final.' },
+    noResults: { title: 'Sin partidos terminados', message: 'Las estadísticas aparecerán cuando termine el primer partido.' },
     totals: {
         played: 'Jugados',
         won: 'Ganados',
@@ -27,8 +27,12 @@ export const season: typeof english = {
     showMore: { results: 'Más resultados', players: 'Más jugadores', teams: 'Más equipos' },
     team: {
         empty: {
-            title: 'Aún no hay equipos',
+            title: 'Todavía no hay equipos',
             message: 'Pon nombre a los equipos al preparar un partido y aquí verás su temporada.',
+        },
+        missing: {
+            title: 'No se encontró el equipo',
+            message: 'Puede que haya cambiado de nombre o que se hayan eliminado sus partidos.',
         },
         form: 'Últimos partidos',
         formSpoken: 'Últimos partidos, desde el más antiguo: %{outcomes}',
@@ -50,15 +54,20 @@ export const season: typeof english = {
         },
     },
     tournament: {
-        empty: { title: 'Aún no hay torneos', message: 'Indica el torneo al preparar un partido y aquí verás sus posiciones.' },
+        empty: { title: 'Todavía no hay torneos', message: 'Indica el torneo al preparar un partido y aquí verás sus posiciones.' },
+        missing: {
+            title: 'No se encontró el torneo',
+            message: 'Puede que haya cambiado de nombre o que se hayan eliminado sus partidos.',
+        },
+        latestResult: 'Último resultado',
         table: 'Posiciones',
         rankingRule:
             'Orden: partidos ganados, luego diferencia de gol y luego goles a favor. El reglamento del torneo puede ser otro.',
         unnamedTeams: 'Los equipos sin nombre no figuran en la tabla.',
         topScorers: 'Goleadores',
-        noScorers: 'Ningún gol tiene goleador. Indícalos en el jugada por jugada de cada partido.',
+        noScorers: 'Ningún gol tiene autor. Indícalo en las jugadas de cada partido.',
         pictureTitle: 'Posiciones y resultados',
-        omitted: 'Y %{count} más, sin lugar en una sola imagen.',
+        omitted: 'Y %{count} más, que no entran en la imagen.',
         shareFailed: 'No se pudo crear la imagen, inténtalo de nuevo',
     },
 };

@@ -6,7 +6,7 @@ export const setup: typeof english = {
         label: 'Modo',
         referee: 'Solo el reloj, los goles y las campanas.',
         pro: 'Todas las jugadas, con estadísticas.',
-        missing: '%{team} no tiene nombre en %{positions}.',
+        missing: '%{team}: falta completar %{positions}.',
         complete: 'Completar las formaciones',
     },
     format: {

@@ -43,6 +43,6 @@ export const stats: typeof english = {
         throwInsWon: { one: '1 throw-in ganado', other: '%{count} throw-ins ganados' },
         foulsCommitted: { one: '1 falta', other: '%{count} faltas' },
     },
-    empty: { title: 'Todavía no hay estadísticas', message: 'Inicia el primer chukker y las cifras seguirán el juego.' },
+    empty: { title: 'Todavía no hay estadísticas', message: 'Aparecerán cuando empiece el primer chukker.' },
     noPlayers: { title: 'No hay jugadores', message: 'Agrega las formaciones y luego indica el goleador en cada jugada.' },
 };

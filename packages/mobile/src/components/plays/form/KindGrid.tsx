@@ -11,30 +11,27 @@ const MIN_TILE_WIDTH = 84;
 
 interface KindGridProps {
     kinds: readonly EnteredType[];
-    value?: EnteredType | null;
     isLarge?: boolean;
     onChange: (kind: EnteredType) => void;
 }
 
-export function KindGrid({ kinds, value, isLarge, onChange }: KindGridProps): ReactNode {
+export function KindGrid({ kinds, isLarge, onChange }: KindGridProps): ReactNode {
     const { t } = useWords();
     const { colors } = useAppTheme();
     const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
     return (
         <View style={styles.grid}>
             {kinds.map((kind) => {
-                const isFilled = isLarge || kind === value;
-                const ink = isFilled ? colors.onPrimary : colors.text;
+                const ink = isLarge ? colors.onPrimary : colors.text;
                 return (
                     <Tap
                         key={kind}
                         label={t(`polo.play.${kind}`)}
-                        selected={value === undefined ? undefined : kind === value}
                         onPress={() => onChange(kind)}
                         style={[
                             styles.tile,
                             isLarge && styles.large,
-                            { minWidth, backgroundColor: isFilled ? colors.primary : colors.tint },
+                            { minWidth, backgroundColor: isLarge ? colors.primary : colors.tint },
                         ]}
                     >
                         <Icon name={PLAY_ICONS[kind]} size={isLarge ? 32 : 22} color={ink} />

@@ -87,16 +87,21 @@ export function PlaySheet({ session, match, purpose, stamp, kind, play, onClose,
         )
             exit();
     };
-    const chooseKind = (chosen: EnteredType): void => {
-        setType(chosen);
-        if (chosen !== type) setAnswers(({ side, text }) => ({ side, text }));
+    const clearKind = (): void => {
+        setType(null);
+        setAnswers(({ side, text }) => ({ side, text }));
+        setProgress('fresh');
+        changes.clearFailure();
     };
 
+    const canChangeKind = purpose === 'manual' && type !== null;
+    const errorMessage = progress === 'tried' && !chosenStamp ? t('plays.time.invalid') : changes.failure?.message;
+    const hasButtons = type !== null && !savesAtOnce;
     const Fields = type && FIELDS[type];
-    const footer = (
+    const footer = (hasButtons || errorMessage !== undefined) && (
         <>
-            <InlineError message={progress === 'tried' && !chosenStamp ? t('plays.time.invalid') : changes.failure?.message} />
-            {type && !savesAtOnce && (
+            <InlineError message={errorMessage} />
+            {hasButtons && (
                 <View style={styles.buttons}>
                     {play && (
                         <Button
@@ -119,17 +124,17 @@ export function PlaySheet({ session, match, purpose, stamp, kind, play, onClose,
     );
     return (
         <Sheet
-            title={t(purpose === 'manual' || !type ? 'plays.add' : `polo.play.${type}`)}
+            title={t(type ? `polo.play.${type}` : 'plays.add')}
             subtitle={purpose === 'manual' ? undefined : t('plays.at', { time: stampLabel(stamp) })}
             isTall={!savesAtOnce}
             onClose={() => leave(onClose)}
-            onBack={onBack && (() => leave(onBack))}
+            onBack={canChangeKind ? clearKind : onBack && (() => leave(onBack))}
             footer={footer}
         >
             {purpose !== 'live' && <TimeFields match={match} time={time} onChange={changeTime} />}
-            {purpose === 'manual' && (
+            {!type && (
                 <Field title={t('plays.event')}>
-                    <KindGrid kinds={ENTERED_TYPES} value={type} onChange={chooseKind} />
+                    <KindGrid kinds={ENTERED_TYPES} onChange={setType} />
                 </Field>
             )}
             {Fields && (
