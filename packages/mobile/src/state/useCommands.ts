@@ -81,8 +81,7 @@ export function useCommands(session: MatchSession, onUnsaved?: (commands: readon
             }
             if (result.ok) {
                 if (result.match.status === 'finished') session.unsavedGoals.set([]);
-                // An unsaved goal stays on show until it is tried again, whatever else is saved meanwhile.
-                setFailure((shown) => (shown?.retry && shown.retry[0]?.type !== commands[0]?.type ? shown : null));
+                setFailure(null);
                 return result.match;
             }
             if ('unsaved' in result) onUnsaved?.(commands);

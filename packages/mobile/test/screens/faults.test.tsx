@@ -2,6 +2,7 @@ import { shiftDeviceTime } from '@campana/rules';
 import { proMatchUnderWay, shortMatch, THROW_IN_AT, type MatchDriver } from '@campana/rules/test/matchDriver';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import * as liveHeader from '../../src/components/live/LiveHeader';
+import * as kindGrid from '../../src/components/plays/form/KindGrid';
 import * as soundCard from '../../src/components/settings/SoundCard';
 import { NewerDatabaseError } from '../../src/db/store';
 import { playProMatch } from '../support/proMatch';
@@ -130,6 +131,13 @@ describe('a failed write', () => {
             write: () => tap('More options', 'Turn sound off'),
             expected: { settings: { sound: false } },
         },
+        {
+            name: "sound in Live's notice",
+            open: () => openMatch(shortMatch().do({ type: 'beginMatch' })),
+            prepare: () => tap('More options', 'Turn sound off'),
+            write: () => tap('Turn sound on'),
+            expected: { settings: { sound: true } },
+        },
         { name: 'language', open: openSettings, write: () => tap('Español'), expected: { settings: { language: 'es' } } },
         { name: 'appearance', open: openSettings, write: () => tap('Dark'), expected: { settings: { appearance: 'dark' } } },
         {
@@ -172,6 +180,64 @@ describe('a failed write', () => {
         store.holdWrites();
         await tapRetry();
         expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+    });
+
+    test('of an Undo cannot be retried on a later goal', async () => {
+        const { store } = await openMatch(startMatch().goal('A'));
+        store.failWrites = true;
+        await tap(/^Undo/);
+        store.failWrites = false;
+        await tap(/^Goal B/);
+        expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+    });
+});
+
+describe('two goals tapped while writes fail', () => {
+    let store;
+    const BOTH_GOALS_NOTICE = 'Could not save 2 goals. First: C1 0:05, Los Aromos.';
+
+    beforeEach(async () => {
+        ({ store } = await openMatch(startMatch()));
+        store.failWrites = true;
+        await tap(/^Goal A/);
+        await wait(2);
+        await tap(/^Goal B/);
+        store.failWrites = false;
+    });
+
+    test('are saved at their own times, even after a failed retry', async () => {
+        store.failWrites = true;
+        await tap('Retry');
+        store.failWrites = false;
+        await tap('Retry', 'Retry');
+        expect((await readStore(store)).match.plays).toMatchObject([
+            { side: 'A', clockMs: 5000 },
+            { side: 'B', clockMs: 7000 },
+        ]);
+        expect(querySaveErrors()).toHaveLength(0);
+    });
+
+    test('are still reported after a third goal is saved', async () => {
+        await tap(/^Goal A/);
+        expect(screen.getByTestId('score-a')).toHaveTextContent('1');
+        expect(screen.getByText(BOTH_GOALS_NOTICE)).toBeOnTheScreen();
+    });
+
+    test('are still reported after leaving Live and returning', async () => {
+        await tap('Back', /^Live match/);
+        expect(screen.getByText(BOTH_GOALS_NOTICE)).toBeOnTheScreen();
+    });
+
+    test('are dismissed one at a time', async () => {
+        await tap('Dismiss');
+        expect(screen.getByText('Could not save the goal at C1 0:07 by Tres Lagunas.')).toBeOnTheScreen();
+    });
+
+    test('need a confirmation before the match finishes', async () => {
+        await tap('More options', 'End match early', 'The result stands');
+        expect(screen.getByText('2 goals are not saved')).toBeOnTheScreen();
+        await tap('Finish anyway');
+        expect((await readStore(store)).match.status).toBe('finished');
     });
 });
 
@@ -216,6 +282,15 @@ describe('a render error', () => {
         await open();
         await tap('Go to matches');
         expect(button('New match')).toBeOnTheScreen();
+    });
+
+    test('in a sheet replaces its screen, and the bell still rings', async () => {
+        injectRenderError(kindGrid, 'KindGrid');
+        const { sound } = await openMatch(proMatchUnderWay().wait(49));
+        await tap('Event');
+        await wait(1);
+        expect(queryRecoveryTitle()).toBeOnTheScreen();
+        expect(sound.tones).toEqual(['firstBell']);
     });
 });
 

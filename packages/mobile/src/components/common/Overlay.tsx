@@ -1,10 +1,10 @@
 import { createContext, useContext, useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useBackButton } from '../../hooks/useBackButton';
 import { moveScreenReaderFocus } from '../../services/screenReader';
 import { Signal, useSignal } from '../../state/signal';
 import { useAppTheme } from '../../styles/theme';
+import { GuardedPortal } from '../shell/GuardedPortal';
 import { getLastPressedControl } from './Tap';
 
 /** The open overlays' ids, the topmost last. */
@@ -49,7 +49,7 @@ export function Overlay({ onDismiss, onBack = onDismiss, children }: OverlayProp
     }, [overlays, id]);
 
     return (
-        <Portal>
+        <GuardedPortal>
             <Coverable id={id}>
                 <Pressable
                     aria-hidden
@@ -60,7 +60,7 @@ export function Overlay({ onDismiss, onBack = onDismiss, children }: OverlayProp
                 />
                 {children}
             </Coverable>
-        </Portal>
+        </GuardedPortal>
     );
 }
 

@@ -15,7 +15,8 @@ import { namePlay } from '../../i18n/describePlay';
 import { useCore } from '../../state/core';
 import type { MatchSession } from '../../state/MatchSession';
 import { useWords } from '../../state/settings';
-import { useCommands, type Commands } from '../../state/useCommands';
+import type { Commands } from '../../state/useCommands';
+import { useLiveCommands } from '../../state/useLiveCommands';
 
 export type LiveSheet =
     | { readonly kind: 'menu' | 'correction' | 'handicapStart' }
@@ -49,7 +50,7 @@ const positionOf = (match: Match): string => {
 export function useLiveControls(session: MatchSession, match: Match): LiveControls {
     const { timekeeper } = useCore();
     const words = useWords();
-    const commands = useCommands(session);
+    const commands = useLiveCommands(session);
     const { run } = commands;
     const [sheet, showSheet] = useState<LiveSheet | null>(null);
     const [undone, setUndone] = useState<readonly Undone[]>([]);

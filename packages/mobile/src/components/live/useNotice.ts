@@ -1,5 +1,6 @@
 import { formatClock, isStartMissing } from '@campana/rules';
 import { useCore } from '../../state/core';
+import { useDialogs } from '../../state/dialogs';
 import { useChangeSettings, useSettings, useWords } from '../../state/settings';
 import { useSignal } from '../../state/signal';
 import type { LiveProps } from './liveProps';
@@ -9,11 +10,16 @@ import type { NoticeProps } from './Notice';
 export function useNotice({ session, match, clock, controls }: LiveProps): NoticeProps | null {
     const { t } = useWords();
     const { timekeeper } = useCore();
+    const { toast } = useDialogs();
     const { sound } = useSettings();
     const changeSettings = useChangeSettings();
     const isBehind = useSignal(session.isBehind);
     const missedBell = useSignal(session.missedBell);
     const { failure, undoneName } = controls;
+
+    const enableSound = async (): Promise<void> => {
+        if (!(await changeSettings({ sound: true }))) toast({ message: t('common.saveFailed') });
+    };
 
     if (failure) {
         const { message, retry } = failure;
@@ -49,6 +55,6 @@ export function useNotice({ session, match, clock, controls }: LiveProps): Notic
           }
         : {
               message: t('live.sound.isOff'),
-              action: { label: t('live.sound.turnOn'), onPress: () => changeSettings({ sound: true }) },
+              action: { label: t('live.sound.turnOn'), onPress: enableSound },
           };
 }
