@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { useCore } from './core';
-import { MatchPager, type MatchPages } from './MatchPager';
+import type { MatchPages } from './MatchPager';
 import { useSignal } from './signal';
 
 export interface PagedMatches extends MatchPages {
@@ -13,8 +13,7 @@ export interface PagedMatches extends MatchPages {
 
 /** Follows the stored matches while its screen is on top, and catches up on return. */
 export function useMatchList(search: string): PagedMatches {
-    const { library } = useCore();
-    const pager = useMemo(() => new MatchPager(library), [library]);
+    const { library, pager } = useCore();
     const state = useSignal(pager.state);
     const { pages, hasFailed } = state;
 

@@ -1,4 +1,5 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3LightTheme or MD3DarkTheme, so importing either bundles the whole library.
+import { configureFonts, DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 import { fonts } from './typography';
 
 // Scales
@@ -63,7 +64,7 @@ export interface AppTheme extends MD3Theme {
 }
 
 /** Sets every Material role, so that none of Paper's own palette shows through. */
-function themeOf(base: MD3Theme, meanings: Meanings, maxTextScale = 2): AppTheme {
+function createTheme(scheme: 'light' | 'dark', meanings: Meanings, maxTextScale = 2): AppTheme {
     const { surface, tint, text, muted, hairline, primary, onPrimary, gold, goldTint, error, errorTint } = meanings;
     const colors = {
         ...meanings,
@@ -96,7 +97,7 @@ function themeOf(base: MD3Theme, meanings: Meanings, maxTextScale = 2): AppTheme
         elevation: { level0: 'transparent', level1: surface, level2: surface, level3: surface, level4: surface, level5: surface },
     };
     const paperFonts = configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 } });
-    return { ...base, colors, fonts: paperFonts, maxTextScale, zoom: 1 };
+    return { ...DefaultTheme, dark: scheme === 'dark', colors, fonts: paperFonts, maxTextScale, zoom: 1 };
 }
 
 // Light and dark
@@ -135,12 +136,12 @@ const DARK: Meanings = {
     errorTint: '#4A1A1E',
 };
 
-export const lightTheme = themeOf(MD3LightTheme, LIGHT);
-export const darkTheme = themeOf(MD3DarkTheme, DARK);
+export const lightTheme = createTheme('light', LIGHT);
+export const darkTheme = createTheme('dark', DARK);
 
 /** The scoreboard and the headers, the same by day and by night. Live never scrolls, so its text grows less. */
-export const boardTheme = themeOf(
-    MD3DarkTheme,
+export const boardTheme = createTheme(
+    'dark',
     {
         ...DARK,
         background: board.navy,

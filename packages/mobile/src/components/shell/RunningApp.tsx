@@ -5,8 +5,8 @@ import { RecoveryScreen } from '../../screens/RecoveryScreen';
 import { CoreContext, type Core } from '../../state/core';
 import { useSignal } from '../../state/signal';
 import { board } from '../../styles/theme';
+import { ClockLifecycle } from '../clock/ClockLifecycle';
 import { CueFlash } from '../clock/CueFlash';
-import { MatchVigil } from '../clock/MatchVigil';
 import { DialogHost } from './DialogHost';
 import { Presentation } from './Presentation';
 
@@ -21,7 +21,7 @@ export function RunningApp({ core }: { core: Core }): ReactNode {
                 <GestureHandlerRootView>
                     <DialogHost>
                         <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={RecoveryScreen} />
-                        <MatchVigil />
+                        <ClockLifecycle />
                     </DialogHost>
                     <CueFlash />
                 </GestureHandlerRootView>

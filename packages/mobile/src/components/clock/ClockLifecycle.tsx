@@ -5,7 +5,6 @@ import { AppState } from 'react-native';
 import { useServices } from '../../services/services';
 import { useCore } from '../../state/core';
 import { useDialogs } from '../../state/dialogs';
-import { resumeRecentMatch } from '../../state/resumeRecentMatch';
 import { useSettings, useWords } from '../../state/settings';
 import { useSignal } from '../../state/signal';
 import { ActiveMatch, type ClockedMatch } from './ActiveMatch';
@@ -34,10 +33,9 @@ function MissedBellToast({ session }: ClockedMatch): ReactNode {
 }
 
 /** Ties the clock to the device: the foreground, the loaded sounds, the lit screen and the screen reader. */
-export function MatchVigil(): ReactNode {
+export function ClockLifecycle(): ReactNode {
     const { sound, keepAwake } = useServices();
-    const core = useCore();
-    const { timekeeper } = core;
+    const { timekeeper } = useCore();
     const settings = useSettings();
     const isForeground = useSyncExternalStore(watchAppState, isInForeground);
     const isMatchOn = useSignal(timekeeper.active) !== null && isForeground;
@@ -56,11 +54,6 @@ export function MatchVigil(): ReactNode {
             timekeeper.setAwake(false);
         };
     }, [timekeeper, sound]);
-
-    useEffect(() => {
-        // A failed read costs only the header's shortcut, and the match list reports it.
-        resumeRecentMatch(core).catch(() => undefined);
-    }, [core]);
 
     useEffect(() => {
         if (isMatchOn && settings.sound) sound.prepare();
