@@ -22,8 +22,10 @@ import {
 import { OFFICIALS, type SampleTeam } from './clubs';
 
 export interface MatchPlan extends Partial<MatchDetails> {
-    /** The same plan always gives the same match, with the id `sample-<seed>`. */
+    /** The same plan always gives the same match. */
     readonly seed: number;
+    /** Defaults to `sample-<seed>`. */
+    readonly id?: string;
     readonly date: string;
     readonly teams: BySide<SampleTeam>;
     /** Each chukker's goals in order, such as "ABA". Fewer chukkers than the match has leave it paused in the last. */
@@ -39,14 +41,21 @@ function accepted(verdict: Verdict): Match {
 }
 
 /** Plays a plausible match through the real rules. */
-export function simulateMatch({ seed, goals, otherPlays = 7, observations = '', ...plan }: MatchPlan): Match {
+export function simulateMatch({
+    seed,
+    id = `sample-${seed}`,
+    goals,
+    otherPlays = 7,
+    observations = '',
+    ...plan
+}: MatchPlan): Match {
     let state = seed * 7919 + 1;
     const roll = (sides: number): number => (state = (state * 48271) % 2147483647) % sides;
     const pick = <T>(items: readonly T[]): T | undefined => items[roll(items.length)];
 
     let now = Date.parse(`${plan.date}T10:00:00Z`) + seed;
     let ids = 0;
-    const context = (): CommandContext => ({ now, newId: () => (ids++ === 0 ? `sample-${seed}` : `s${seed}-${ids}`) });
+    const context = (): CommandContext => ({ now, newId: () => (ids++ === 0 ? id : `${id}-${ids}`) });
     const details = { ...DEFAULT_CLOCK, mode: 'pro', format: 'open', venue: '', tournament: '', officials: OFFICIALS } as const;
     let match = accepted(createMatch({ ...details, ...plan }, context()));
     const run = (...commands: Command[]): void => {
