@@ -205,9 +205,20 @@ test.describe('Play-by-play', () => {
             await expect(app.id('play-chukker')).toHaveValue(String(chukkerNumber));
             await expect(app.id('play-minutes')).toHaveValue('7');
             await expect(app.id('play-seconds')).toHaveValue(seconds);
-            await expect(getSheet(app).getByRole('button', { pressed: true })).toHaveText([/Goal/, /Tres Lagunas/, /B2/]);
+            await expect(getSheet(app)).toHaveAccessibleName('Goal');
+            await expect(getSheet(app).getByRole('button', { pressed: true })).toHaveText([/Tres Lagunas/, /B2/]);
         });
     }
+
+    test("changing a manual play's kind keeps its time and team", async ({ app }) => {
+        await app.openLive(createMatchInChukker4());
+        await app.tap('Play-by-play');
+        await fillManualGoal(app, 2, '3:10');
+        await getSheet(app).getByRole('button', { name: 'Back' }).click();
+        await app.tap('Accident');
+        await expect(app.id('play-minutes')).toHaveValue('3');
+        await expect(getSheet(app).getByRole('button', { pressed: true })).toHaveText([/Tres Lagunas/]);
+    });
 
     test('correcting a refused time clears its error', async ({ app }) => {
         await app.openLive(createMatchInChukker4());

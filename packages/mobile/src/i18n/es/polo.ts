@@ -31,7 +31,7 @@ export const polo: typeof english = {
         p6: 'Córner',
         other: 'Otro penal',
     },
-    outcome: { open: 'Sin anotar', scored: 'Gol', missed: 'Errado', noShot: 'Sin tiro' },
+    outcome: { open: 'Por tirar', scored: 'Gol', missed: 'Errado', noShot: 'Sin tiro' },
     credit: { ownGoal: 'Gol en contra', pony: 'Caballo', unknown: 'Sin dato' },
     endReason: { closedAtPlay: 'Cerrado en la jugada', goldenGoal: 'Gol de oro', manual: 'Terminado antes de tiempo' },
     detail: {
@@ -43,7 +43,7 @@ export const polo: typeof english = {
         goesOff: 'sale %{name}',
         ownGoal: 'En contra, para %{name}',
         pony: 'De caballo, para %{name}',
-        open: 'tiro sin anotar',
+        open: 'tiro pendiente',
         scored: 'convertido',
         missed: 'errado',
     },
