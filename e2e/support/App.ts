@@ -2,6 +2,9 @@ import { shiftDeviceTime, type Match } from '@campana/rules';
 import { expect, type Page } from '@playwright/test';
 import { THROW_IN_AT, type MatchDriver } from '../../packages/rules/test/matchDriver';
 
+/** How long the app ignores a repeated tap. */
+export const BOUNCE_SECONDS = 0.3;
+
 interface Setup {
     chukkers?: number;
     minutes?: number;

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { THROW_IN_AT } from '../../packages/rules/test/matchDriver';
-import { App } from './App';
+import { App, BOUNCE_SECONDS } from './App';
 
 /** Every test fails on a console error, or on a request for anything but the app's own files. */
 export const test = base.extend<{ app: App }>({
@@ -24,6 +24,8 @@ export const test = base.extend<{ app: App }>({
         });
         await page.clock.install({ time: THROW_IN_AT - 60_000 });
         await page.clock.pauseAt(THROW_IN_AT);
+
+        await page.addLocatorHandler(page.getByTestId('bounce-blocker'), () => app.run(BOUNCE_SECONDS));
 
         await provide(app);
         expect(faults).toEqual([]);

@@ -1,8 +1,9 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Button, FLOATING_BUTTON_ROOM, FloatingButton, IconButton, Placeholder, Screen } from '../components/common';
 import { MatchList } from '../components/matches/MatchList';
 import { SearchField } from '../components/matches/SearchField';
+import { useBackButton } from '../hooks/useBackButton';
 import { useWords } from '../state/settings';
 import { useMatchList } from '../state/useMatchList';
 
@@ -13,6 +14,8 @@ export function MatchesScreen(): ReactNode {
     const list = useMatchList(searchText?.trim() ?? '');
     const isSearching = searchText !== null;
     const hasMatches = list.pages.length > 0 && !list.isEmpty;
+    const isFocused = useIsFocused();
+    useBackButton(() => setSearchText(null), isSearching && isFocused);
 
     const newMatch = { label: t('matches.newMatch'), icon: 'plus', onPress: (): void => router.navigate('/match/new') } as const;
     const noMatches = (

@@ -1,6 +1,7 @@
 import { ENTERED_TYPES, findPlay, lastEntered, stampAt, type Stamp } from '@campana/rules';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FloatingButton, Placeholder, Screen, Segmented } from '../components/common';
 import { BellSheet } from '../components/plays/BellSheet';
 import { PlaySheet } from '../components/plays/form/PlaySheet';
@@ -15,6 +16,7 @@ import { space } from '../styles/theme';
 export const PlaysScreen = withMatch(function Plays({ session, match }) {
     const { t } = useWords();
     const { timekeeper } = useCore();
+    const insets = useSafeAreaInsets();
     const [filter, setFilter] = useState<PlayFilter>('all');
     const [openId, setOpenId] = useState<string | null>(null);
     const [addingAt, setAddingAt] = useState<Stamp | null>(null);
@@ -51,7 +53,12 @@ export const PlaysScreen = withMatch(function Plays({ session, match }) {
                 <PlayList key={filter} match={match} rows={rows} onOpen={({ id }) => setOpenId(id)} />
             )}
             {match.mode === 'pro' && match.status !== 'setup' && (
-                <FloatingButton icon="plus" label={t('plays.add')} onPress={() => setAddingAt(stampAt(match, timekeeper.now()))} />
+                <FloatingButton
+                    bottomInset={insets.bottom}
+                    icon="plus"
+                    label={t('plays.add')}
+                    onPress={() => setAddingAt(stampAt(match, timekeeper.now()))}
+                />
             )}
             {addingAt && (
                 <PlaySheet

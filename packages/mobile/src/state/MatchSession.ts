@@ -1,9 +1,16 @@
-import { isClockRunning, type Command, type Match, type Play } from '@campana/rules';
+import { isClockRunning, type Command, type Match, type Play, type RestorePlays } from '@campana/rules';
 import { Mutex } from 'async-mutex';
 import type { MatchStore } from '../db/store';
 import { Signal } from './signal';
 
 export type AddPlayCommand = Extract<Command, { type: 'addPlay' }>;
+
+export interface RedoEntry {
+    readonly play: Play;
+    readonly restoration: RestorePlays;
+    /** Identifies the state just after the undo. The entry is valid only in that state. */
+    readonly historyKey: string;
+}
 
 /** One open match and its writes, which go to the store one after another. */
 export class MatchSession {
@@ -18,6 +25,7 @@ export class MatchSession {
     readonly missedBell = new Signal<Play | null>(null);
     /** Goals tapped on Live whose write failed, oldest first. Each stays until it is retried or dismissed. */
     readonly unsavedGoals = new Signal<readonly AddPlayCommand[]>([]);
+    readonly redoStack = new Signal<readonly RedoEntry[]>([]);
 
     private readonly store: MatchStore;
     private readonly writes = new Mutex();

@@ -199,3 +199,19 @@ test('the preview shows the record with the latest observations', async () => {
     await tap('Preview the record');
     expect(screen.getByTestId('record-preview')).toHaveTextContent(/Won by Los Aromos.*Soft ground/);
 });
+
+test('an undone golden goal can be redone', async () => {
+    await openSummary(goldenGoal);
+    await tap('Undo golden goal');
+    await wait();
+    await tap('Redo');
+    await wait();
+    expect(screen.getByText('Won by Tres Lagunas with a golden goal')).toBeOnTheScreen();
+});
+
+test('Rematch keeps a typed handicap start', async () => {
+    const driver = shortMatch({ chukkerCount: 1, format: 'handicap' }).do({ type: 'setHandicapStart', start: { A: 2, B: 0 } });
+    await openSummary(driver.playChukker().do({ type: 'finishMatch' }).match);
+    await tap('More options', 'Rematch', 'Line-ups');
+    expect(screen.getByText('Los Aromos starts with 2 goals')).toBeOnTheScreen();
+});

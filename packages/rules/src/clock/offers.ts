@@ -56,7 +56,9 @@ export function clockOffers(match: Match, chukker: Chukker): ClockOffers {
     const isDeciding = number >= match.chukkerCount;
     const counts = !isExtraTimeVoid(match);
     const endsTied = isBetween && isDeciding && isTied(match);
-    const isNearlyOver = phase === 'paused' && bellTimes(match, chukker).finalMs - elapsedMs < PENALTY_TIME_MS;
+    const { firstMs, finalMs } = bellTimes(match, chukker);
+    const hasUnplayedGrace = firstMs !== null && chukker.graceStartedAt === null && elapsedMs < graceEndMs(match);
+    const isNearlyOver = phase === 'paused' && finalMs - elapsedMs < PENALTY_TIME_MS;
     return {
         start: phase === 'notStarted' || phase === 'paused',
         pause: isRunning,
@@ -64,7 +66,7 @@ export function clockOffers(match: Match, chukker: Chukker): ClockOffers {
         closeAtPlay: closingPlay(match) !== undefined,
         correctClock: isUnderWay,
         addPenaltyTime: isDeciding && counts && (isNearlyOver || (isBetween && endReason !== 'manual')),
-        playGrace: endsTied && endReason === 'finalBell' && chukker.graceStartedAt === null && elapsedMs < graceEndMs(match),
+        playGrace: endsTied && endReason === 'finalBell' && hasUnplayedGrace,
         startNextChukker: isBetween && !isDeciding,
         addExtraChukker: endsTied,
         finishMatch: isBetween && isDeciding,

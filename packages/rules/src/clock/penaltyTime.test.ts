@@ -42,3 +42,9 @@ test('the chukker cannot be closed at a play edited to after them', () => {
     const driver = closedAtFoul().do({ type: 'addPenaltyTime' });
     expect(driver.edit(driver.lastPlay, { clockMs: 85_000 }).offers.closeAtPlay).toBe(false);
 });
+
+test('an equaliser within them leads to the tie prompt, with no grace', () => {
+    const driver = lastChukker().wait(60).do({ type: 'addPenaltyTime' }, { type: 'start' }).wait(2).goal('B').wait(100);
+    expect(driver.timeline).toEqual(['goal 62', 'bellFinal 65']);
+    expect(driver.offers).toMatchObject({ addExtraChukker: true, playGrace: false });
+});

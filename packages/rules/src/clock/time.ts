@@ -23,10 +23,16 @@ export const doesScoreDecideGrace = (match: Match, chukker: Chukker): boolean =>
     chukker.number === match.chukkerCount &&
     chukker.graceStartedAt === null;
 
+/** A goal in the "5 more seconds" beyond the chukker's length comes too late to decide whether there is grace. */
+function isTiedAtFirstBell(match: Match, { number, extendedToMs }: Chukker): boolean {
+    if (extendedToMs === null) return isTied(match);
+    return isTied({ ...match, plays: match.plays.filter((play) => play.chukkerNumber < number || play.clockMs < lengthMs(match)) });
+}
+
 export function bellTimes(match: Match, chukker: Chukker): BellTimes {
     const { extendedToMs, graceStartedAt } = chukker;
     if (graceStartedAt !== null) return { firstMs: lengthMs(match), finalMs: extendedToMs ?? graceEndMs(match) };
-    const hasGrace = doesScoreDecideGrace(match, chukker) ? isTied(match) : match.graceSeconds > 0;
+    const hasGrace = doesScoreDecideGrace(match, chukker) ? isTiedAtFirstBell(match, chukker) : match.graceSeconds > 0;
     return hasGrace
         ? { firstMs: lengthMs(match), finalMs: Math.max(extendedToMs ?? 0, graceEndMs(match)) }
         : { firstMs: null, finalMs: extendedToMs ?? lengthMs(match) };

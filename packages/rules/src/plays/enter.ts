@@ -49,7 +49,7 @@ function storePlay(match: Match, play: Play, { goalId }: UsesGoal, context: Comm
     const shot = play.settled ? { ...play.settled, manual: false } : play;
     const goal =
         goalOfPenalty(stored, play.id) ?? reused ?? newPlay(stored, cleanDraft({ type: 'goal', ...stampOf(shot) }), shot, context);
-    const takerId = play.executorId ?? (play.penalty === 'p1' ? null : (reused?.playerId ?? null));
+    const takerId = play.penalty === 'p1' ? null : (reused?.playerId ?? play.executorId);
     return accept(
         withPlays(stored, [
             { ...play, executorId: takerId },
@@ -92,7 +92,9 @@ export function editPlay(match: Match, command: EditPlay, context: CommandContex
     const problem = draftProblem(match, draft);
     if (problem) return refuse(problem);
 
-    const edited: Play = { ...original, ...draft, settled: draft.outcome === original.outcome ? original.settled : null };
+    // A draft of Penalty 1 is always scored, which would restore a goal that the user deleted.
+    const outcome = draft.penalty === 'p1' && original.penalty === 'p1' ? original.outcome : draft.outcome;
+    const edited: Play = { ...original, ...draft, outcome, settled: outcome === original.outcome ? original.settled : null };
     const foul = findPlay(match, original.foulId);
     if (foul) return editPenaltyGoal(match, edited, foul);
     // A goal entered together with its foul follows it to a new time.

@@ -119,3 +119,27 @@ describe('a goal tapped while a penalty is open', () => {
         expect(driver.refusalOf(scored(foul, goal))?.code).toBe('noSuchPlay');
     });
 });
+
+test('a reused goal keeps its scorer, who becomes the taker', () => {
+    const driver = proMatchUnderWay().goal('A', 'A1');
+    const draft = {
+        ...stampAt(driver.match, driver.now),
+        type: 'foul',
+        side: 'A',
+        executorId: driver.playerId('A3'),
+        outcome: 'scored',
+    } as const;
+    driver.do({ type: 'addPlay', draft, goalId: driver.lastPlay.id });
+    expect(driver.enteredPlays).toMatchObject([{ playerId: driver.playerId('A1') }, { executorId: driver.playerId('A1') }]);
+});
+
+test('editing a Penalty 1 does not restore its deleted goal', () => {
+    const driver = proMatchUnderWay().log({ type: 'foul', side: 'A', penalty: 'p1' });
+    driver.do({ type: 'deletePlay', playId: driver.lastPlay.id });
+    expect(driver.edit(driver.lastPlay, { playerId: driver.playerId('B1') }).score).toBe('0-0');
+});
+
+test('a manual play timed ahead of the clock does not close a later whistle’s penalty', () => {
+    const driver = proMatchUnderWay().addManually({ type: 'throwIn', side: 'B', chukkerNumber: 1, clockMs: 50_000 });
+    expect(openPenalty(driver.log({ type: 'foul', side: 'A', penalty: 'p2' }).match)).toMatchObject({ penalty: 'p2' });
+});

@@ -14,8 +14,13 @@ export const goalOfPenalty = (match: Match, foulId: string): Play | undefined =>
 
 /** The penalty still to be taken, until play moves on to another goal, foul or throw-in. */
 export function openPenalty(match: Match): Play | undefined {
-    const latest = match.plays.findLast(movesPlayOn);
-    return latest?.outcome === 'open' ? latest : undefined;
+    const penaltyIndex = match.plays.findLastIndex((play) => play.outcome === 'open');
+    const penalty = match.plays[penaltyIndex];
+    if (!penalty) return undefined;
+    // A manual play can have a time that the clock has not reached. If entered before a live whistle, it did not follow it.
+    const isPostdated = (play: Play): boolean => play.manual && !penalty.manual && play.entry < penalty.entry;
+    const hasPlayMovedOn = match.plays.slice(penaltyIndex + 1).some((play) => movesPlayOn(play) && !isPostdated(play));
+    return hasPlayMovedOn ? undefined : penalty;
 }
 
 /** The open penalty that a goal may have been scored from: the team's own, and the last thing before it. */

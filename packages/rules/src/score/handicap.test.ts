@@ -1,4 +1,4 @@
-import { setupOf, teamHandicap } from '..';
+import { isStartMissing, setupOf, teamHandicap } from '..';
 import { MatchDriver } from '../../test/matchDriver';
 
 const TWO_APART = { A: [1, 1, 1, 1], B: [1, 1, 2, 2] };
@@ -48,4 +48,15 @@ test.each([
 
 test('the start counts towards a tie', () => {
     expect(onHandicap(3).withLineups(TWO_APART).playChukker('B').playChukker().playChukker().offers.addExtraChukker).toBe(true);
+});
+
+test.each([
+    ['there are no line-ups', onHandicap(), true],
+    ['unequal line-ups were entered after play began', onHandicap().playChukker().withLineups(TWO_APART), true],
+    ['the line-ups were entered before play', onHandicap().withLineups(TWO_APART).playChukker(), false],
+    ['the line-ups are equal', onHandicap().withLineups({ A: [1, 1, 1, 1], B: [4, 0, 0, 0] }), false],
+    ['a level start was typed', onHandicap().do({ type: 'setHandicapStart', start: { A: 0, B: 0 } }), false],
+    ['the match is open', new MatchDriver(), false],
+])('isStartMissing when %s', (_, { match }, expected) => {
+    expect(isStartMissing(match)).toBe(expected);
 });

@@ -36,6 +36,9 @@ export function computedStart(lineups: BySide<readonly Rated[]>, chukkerCount: n
 export const getLineupStart = ({ teams, chukkerCount }: Match): Score | null =>
     computedStart({ A: teams.A.players, B: teams.B.players }, chukkerCount);
 
-/** True for a match on handicap whose start was neither typed nor computed. */
-export const isStartMissing = (match: Match): boolean =>
-    match.format === 'handicap' && !match.isStartTyped && !hasHandicapStart(match) && getLineupStart(match) === null;
+/** True for a match on handicap whose start was neither typed nor computed, as when its line-ups were completed after play began. */
+export function isStartMissing(match: Match): boolean {
+    if (match.format !== 'handicap' || match.isStartTyped || hasHandicapStart(match)) return false;
+    const lineupStart = getLineupStart(match);
+    return lineupStart === null || lineupStart.A !== lineupStart.B;
+}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { RestorePlan } from '../../backup/planRestore';
 import { useCore } from '../../state/core';
 import { useDialogs } from '../../state/dialogs';
+import { resumeRecentMatch } from '../../state/resumeRecentMatch';
 import { useWords } from '../../state/settings';
 import { Button, InlineError, Sheet } from '../common';
 import { TaskProgress } from '../export/TaskProgress';
@@ -17,7 +18,7 @@ interface RestoreSheetProps {
 
 export function RestoreSheet({ plan, onClose }: RestoreSheetProps): ReactNode {
     const { t } = useWords();
-    const { library } = useCore();
+    const { library, timekeeper } = useCore();
     const { toast } = useDialogs();
     const { percent, trackProgress } = useProgress();
     const ensureClockStopped = useStoppedClock();
@@ -40,6 +41,8 @@ export function RestoreSheet({ plan, onClose }: RestoreSheetProps): ReactNode {
         }
         onClose();
         toast({ message: t('backup.review.restored', { count: matches.length }) });
+        // The restore has succeeded either way: a failed read costs only the header's link to the match.
+        await resumeRecentMatch(library, timekeeper).catch(() => undefined);
     };
     const closeIfIdle = (): void => {
         if (!isWriting) onClose();

@@ -3,7 +3,9 @@ import { useGlobalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { matchTitle } from '../../i18n/matchWords';
 import { useWords } from '../../state/settings';
+import { useBounceGuard } from '../../state/useBounceGuard';
 import { useCommands } from '../../state/useCommands';
 import { board, size, space } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -14,9 +16,11 @@ import { ActiveMatch, type ClockedMatch } from './ActiveMatch';
 import { ClockDigits } from './ClockDigits';
 
 function Strip({ session, match, clock }: ClockedMatch): ReactNode {
-    const { t } = useWords();
+    const words = useWords();
+    const { t } = words;
     const { top, right, left } = useSafeAreaInsets();
     const { run, failure } = useCommands(session);
+    const { isGuarded, startGuard } = useBounceGuard();
     const isMatchOnScreen = useGlobalSearchParams().id === session.id;
     // Read once, so that the strip stays after its own Pause button is pressed.
     const [wasRunningAtMount] = useState(() => isClockRunning(session.accepted.get()));
@@ -42,15 +46,24 @@ function Strip({ session, match, clock }: ClockedMatch): ReactNode {
                         size="small"
                         icon={offers.pause ? 'pause' : 'play'}
                         label={t(`live.${toggle}`)}
-                        onPress={() => run({ type: toggle })}
+                        guarded={isGuarded}
+                        onPress={() => {
+                            void run({ type: toggle });
+                            startGuard();
+                        }}
                         style={styles.toggle}
                     />
                 ) : (
                     <AppText variant="bodyStrong">{t('live.phase.ended')}</AppText>
                 )}
             </View>
+            {!isMatchOnScreen && (
+                <AppText variant="smallStrong" tone="gold" numberOfLines={1} style={styles.note}>
+                    {matchTitle(match, words)}
+                </AppText>
+            )}
             {failure && (
-                <View style={styles.error}>
+                <View style={styles.note}>
                     <InlineError message={failure.message} />
                 </View>
             )}
@@ -79,7 +92,7 @@ const styles = StyleSheet.create({
         minHeight: 64,
         paddingHorizontal: space.lg,
     },
-    error: { alignSelf: 'center', width: '100%', maxWidth: size.column, paddingHorizontal: space.lg, paddingBottom: space.sm },
+    note: { alignSelf: 'center', width: '100%', maxWidth: size.column, paddingHorizontal: space.lg, paddingBottom: space.sm },
     middle: { flex: 1 },
     toggle: { minWidth: 104 },
 });

@@ -35,6 +35,8 @@ export function FormScrollView({ children, ...rest }: FormScrollViewProps): Reac
             scrollEventThrottle={100}
             onScroll={({ nativeEvent }) => (offsetRef.current = nativeEvent.contentOffset.y)}
             onLayout={onLayout}
+            // Shows that there is more content than fits.
+            onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
             {...rest}
         >
             <View ref={contentRef} collapsable={false}>

@@ -8,7 +8,7 @@ import { GuardedPortal } from '../shell/GuardedPortal';
 import { getLastPressedControl } from './Tap';
 
 /** The open overlays' ids, the topmost last. */
-const OverlaysContext = createContext(new Signal<readonly string[]>([]));
+export const OverlaysContext = createContext(new Signal<readonly string[]>([]));
 
 /** Hides its children from screen readers and the Tab key while an overlay covers them, then restores the focus. */
 export function Coverable({ id, children }: PropsWithChildren<{ id?: string }>): ReactNode {

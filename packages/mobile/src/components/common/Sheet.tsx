@@ -47,7 +47,12 @@ export function Sheet({ title, subtitle, onClose, onBack, footer, isTall, childr
                     // VoiceOver's escape gesture bubbles through native parents only.
                     collapsable={false}
                     onAccessibilityEscape={onClose}
-                    style={[styles.sheet, isTall && styles.tall, safeAreaStyle, { backgroundColor: colors.surface }]}
+                    style={[
+                        styles.sheet,
+                        isTall && styles.tall,
+                        safeAreaStyle,
+                        { backgroundColor: colors.surface, borderColor: colors.hairline },
+                    ]}
                 >
                     <View style={[styles.header, !onBack && styles.indented, keyboard.needsCompactLayout && styles.hidden]}>
                         {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
@@ -77,6 +82,8 @@ const styles = StyleSheet.create({
         flexShrink: 1,
         alignSelf: 'center',
         maxWidth: size.column,
+        borderWidth: 1,
+        borderBottomWidth: 0,
         borderTopLeftRadius: radius.xl,
         borderTopRightRadius: radius.xl,
     },
@@ -89,7 +96,7 @@ const styles = StyleSheet.create({
         flexWrap: 'wrap',
         alignItems: 'baseline',
         columnGap: space.sm,
-        paddingVertical: space.xs,
+        paddingVertical: space.sm,
     },
     title: { flexShrink: 1 },
     content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },

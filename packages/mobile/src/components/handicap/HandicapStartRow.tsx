@@ -1,4 +1,4 @@
-import { isStartMissing } from '@campana/rules';
+import { hasPlayBegun, isStartMissing } from '@campana/rules';
 import { useState, type ReactNode } from 'react';
 import { useWords } from '../../state/settings';
 import { ListRow } from '../common';
@@ -10,6 +10,7 @@ import { HandicapStartSheet } from './HandicapStartSheet';
 export function HandicapStartRow({ session, match }: MatchProps): ReactNode {
     const words = useWords();
     const [isEditing, setIsEditing] = useState(false);
+    const missingHint = words.t(hasPlayBegun(match) ? 'handicap.notSet' : 'handicap.missing');
     return (
         <>
             <ListRow
@@ -17,9 +18,7 @@ export function HandicapStartRow({ session, match }: MatchProps): ReactNode {
                 testID="handicap-start"
                 icon="scale-balance"
                 label={words.t('handicap.title')}
-                detail={
-                    isStartMissing(match) ? words.t('handicap.missing') : describeStart(match.handicapStart, match.teams, words)
-                }
+                detail={isStartMissing(match) ? missingHint : describeStart(match.handicapStart, match.teams, words)}
                 onPress={() => setIsEditing(true)}
             />
             {isEditing && <HandicapStartSheet session={session} match={match} onClose={() => setIsEditing(false)} />}

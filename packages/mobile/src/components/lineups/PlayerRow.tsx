@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { KnownName } from '../../db/store';
 import { useWords } from '../../state/settings';
 import { space, useAppTheme } from '../../styles/theme';
-import { AppText, IconButton, TextField, type TextFieldProps } from '../common';
+import { FieldError, IconButton, TextField, type TextFieldProps } from '../common';
 import { HandicapField } from './HandicapField';
 import { PROBLEM_TEXTS, type Problem } from './lineupProblems';
 import type { LineupForm } from './lineupValues';
@@ -88,9 +88,7 @@ export const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactNo
                 <PlayerSuggestions form={form} path={`${side}.${index}`} fieldLabel={role} knownPlayers={knownPlayers} />
             )}
             {problems.map((problem) => (
-                <AppText key={problem} role="alert" variant="small" tone="error">
-                    {t(PROBLEM_TEXTS[problem], { ...LIMITS, place: role })}
-                </AppText>
+                <FieldError key={problem} message={t(PROBLEM_TEXTS[problem], { ...LIMITS, place: role })} />
             ))}
         </View>
     );

@@ -1,16 +1,13 @@
 import { formatGoals, type Side, type Team } from '@campana/rules';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCore } from '../../state/core';
 import { useWords } from '../../state/settings';
-import { useIsWithin } from '../../state/ticking';
+import { useBounceGuard } from '../../state/useBounceGuard';
 import { edgeOn, inkOn } from '../../styles/teamColors';
 import { board, radius, space } from '../../styles/theme';
 import { figureWidthEm } from '../../styles/typography';
 import { AppText, Tap } from '../common';
 import type { BoardMetrics } from './boardMetrics';
-
-const BOUNCE_MS = 300;
 
 interface GoalButtonProps {
     side: Side;
@@ -32,9 +29,7 @@ export const GoalButton = memo(function GoalButton({
     onGoal,
 }: GoalButtonProps): ReactNode {
     const { t } = useWords();
-    const { timekeeper } = useCore();
-    const [tappedAt, setTappedAt] = useState<number | null>(null);
-    const isBouncing = useIsWithin(tappedAt, BOUNCE_MS);
+    const { isGuarded, startGuard } = useBounceGuard();
     const { goalHeight: height, goalWidth: width } = metrics;
     const late = endedChukker === null ? null : t('live.inChukker', { number: endedChukker });
     const ink = late ? board.chalk : inkOn(team.colorHex);
@@ -44,10 +39,10 @@ export const GoalButton = memo(function GoalButton({
         <Tap
             label={[t('live.goalFor', { side, team: team.name }), late].filter(Boolean).join(', ')}
             testID={`goal-${side.toLowerCase()}`}
-            disabled={isBouncing}
+            disabled={isGuarded}
             onPress={() => {
                 onGoal(side);
-                setTappedAt(timekeeper.now());
+                startGuard();
             }}
             style={[
                 styles.button,

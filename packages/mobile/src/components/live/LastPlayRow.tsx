@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { namePlay } from '../../i18n/describePlay';
 import { useWords } from '../../state/settings';
+import { useBounceGuard } from '../../state/useBounceGuard';
 import { size, space, useAppTheme } from '../../styles/theme';
 import { AppText, Button, Tap } from '../common';
 import type { LiveProps } from './liveProps';
@@ -12,6 +13,7 @@ export function LastPlayRow({ match, controls }: LiveProps): ReactNode {
     const words = useWords();
     const { t } = words;
     const { zoom } = useAppTheme();
+    const { isGuarded, startGuard } = useBounceGuard();
     const play = lastEntered(match);
     const name = play ? namePlay(match, play, words) : t('live.noPlays');
     const offersScorer =
@@ -46,7 +48,11 @@ export function LastPlayRow({ match, controls }: LiveProps): ReactNode {
                 label={t('common.undo')}
                 aria-label={play ? t('live.undoNamed', { play: name }) : t('common.undo')}
                 disabled={!play}
-                onPress={controls.undo}
+                guarded={isGuarded}
+                onPress={() => {
+                    startGuard();
+                    void controls.undo();
+                }}
                 style={styles.undo}
             />
         </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWords } from '../../state/settings';
+import { useBounceGuard } from '../../state/useBounceGuard';
 import { useBellGuard } from '../clock/useBellGuard';
 import { Button, type ButtonProps } from '../common';
 import type { LiveProps } from './liveProps';
@@ -29,6 +30,7 @@ export function MainButton({ match, clock, controls, metrics }: LiveProps): Reac
     const { t } = useWords();
     const { chukker, offers } = clock;
     const isJustAfterBell = useBellGuard(chukker);
+    const { isGuarded, startGuard } = useBounceGuard();
     const move = MOVES.find(({ type }) => offers[type]);
     if (!move) return null;
     const label = t(move.label, { number: chukker.number + 1 });
@@ -40,8 +42,11 @@ export function MainButton({ match, clock, controls, metrics }: LiveProps): Reac
             icon={size === 'large' ? move.icon : undefined}
             kind={move.type === 'pause' ? 'primary' : 'accent'}
             size={size}
-            guarded={chukker.phase === 'ended' && isJustAfterBell}
-            onPress={() => controls.run({ type: move.type })}
+            guarded={isGuarded || (chukker.phase === 'ended' && isJustAfterBell)}
+            onPress={() => {
+                void controls.run({ type: move.type });
+                startGuard();
+            }}
             style={{ flex: 3 }}
         />
     );

@@ -1,4 +1,5 @@
 import { formatClock, isStartMissing } from '@campana/rules';
+import { namePlay } from '../../i18n/describePlay';
 import { useCore } from '../../state/core';
 import { useDialogs } from '../../state/dialogs';
 import { useChangeSettings, useSettings, useWords } from '../../state/settings';
@@ -8,14 +9,15 @@ import type { NoticeProps } from './Notice';
 
 /** The most pressing thing that Live has to tell, if there is one. */
 export function useNotice({ session, match, clock, controls }: LiveProps): NoticeProps | null {
-    const { t } = useWords();
+    const words = useWords();
+    const { t } = words;
     const { timekeeper } = useCore();
     const { toast } = useDialogs();
     const { sound } = useSettings();
     const changeSettings = useChangeSettings();
     const isBehind = useSignal(session.isBehind);
     const missedBell = useSignal(session.missedBell);
-    const { failure, undoneName } = controls;
+    const { failure, undonePlay } = controls;
 
     const enableSound = async (): Promise<void> => {
         if (!(await changeSettings({ sound: true }))) toast({ message: t('common.saveFailed') });
@@ -32,9 +34,13 @@ export function useNotice({ session, match, clock, controls }: LiveProps): Notic
             isError: true,
             action: { label: t('common.retry'), onPress: () => timekeeper.tick() },
         };
-    if (undoneName !== null) {
+    if (undonePlay) {
         const action = { label: t('common.redo'), icon: 'redo', onPress: controls.redo } as const;
-        return { message: t('live.undone', { play: undoneName }), action, onDismiss: controls.forgetUndone };
+        return {
+            message: t('live.undone', { play: namePlay(match, undonePlay, words) }),
+            action,
+            onDismiss: controls.clearRedoStack,
+        };
     }
     if (missedBell) {
         const message = t(`live.missed.${missedBell.type === 'bell1' ? 'bell1' : 'bellFinal'}`, {

@@ -5,7 +5,8 @@ import { formatDay } from '../../i18n/dates';
 import { matchTitle } from '../../i18n/matchWords';
 import { useWords } from '../../state/settings';
 import { board, size, space } from '../../styles/theme';
-import { AppText, Card, IconButton, OnBoard, Tap, TeamLabel } from '../common';
+import { AppText, Card, IconButton, OnBoard, Tap } from '../common';
+import { TeamScoreRows } from '../score/TeamScoreRows';
 import { StatusBadge } from './StatusBadge';
 import { statusWords } from './statusWords';
 
@@ -35,23 +36,7 @@ function CardFace({ match, today, onOpen, onOptions }: MatchCardProps): ReactNod
                         {day} · {mode}
                     </AppText>
                 </View>
-                {SIDES.map((side) => {
-                    const hasLost = winner !== null && winner !== side;
-                    const tone = hasLost ? 'muted' : 'text';
-                    return (
-                        <View key={side} style={styles.team}>
-                            <TeamLabel
-                                team={match.teams[side]}
-                                variant={hasLost ? 'body' : 'bodyStrong'}
-                                tone={tone}
-                                numberOfLines={2}
-                            />
-                            <AppText variant="figure" tone={hasScore ? tone : 'muted'}>
-                                {hasScore ? formatGoals(score[side]) : '–'}
-                            </AppText>
-                        </View>
-                    );
-                })}
+                <TeamScoreRows teams={match.teams} score={hasScore ? score : null} winner={winner} />
                 {match.tournament !== '' && (
                     <AppText variant="small" tone="muted" numberOfLines={1}>
                         {match.tournament}
@@ -89,6 +74,5 @@ const styles = StyleSheet.create({
         marginRight: size.target - space.lg,
         marginBottom: space.xs,
     },
-    team: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.md },
     options: { position: 'absolute', top: 0, right: 0 },
 });

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { chukkerName } from '../../i18n/matchWords';
 import { useWords } from '../../state/settings';
 import { radius, size, space, useAppTheme } from '../../styles/theme';
-import { AppText, SectionTitle } from '../common';
+import { AppText, FLOATING_BUTTON_ROOM, SectionTitle } from '../common';
 import { PlayRow } from './PlayRow';
 import type { ChukkerItem, PlayItem } from './playRows';
 import { useLandedPlay } from './useLandedPlay';
@@ -14,7 +14,6 @@ import { useLandedPlay } from './useLandedPlay';
 /** A lower bound for both a play's row and a chukker's heading. */
 const MIN_ROW_HEIGHT = 52;
 const FIRST_ROWS = 4;
-const FLOATING_BUTTON_ROOM = 88;
 
 function ChukkerHeading({ match, item }: { match: Match; item: ChukkerItem }): ReactNode {
     const words = useWords();

@@ -1,10 +1,10 @@
-import { formatGoals, SIDES, type MatchDigest } from '@campana/rules';
+import type { MatchDigest } from '@campana/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDay } from '../../i18n/dates';
 import type { Words } from '../../i18n/words';
-import { space } from '../../styles/theme';
-import { AppText, TeamLabel } from '../common';
+import { AppText } from '../common';
+import { TeamScoreRows } from '../score/TeamScoreRows';
 
 /** "3 Jan 2027 · Golden goal". */
 export function formatResultCaption({ date, hasGoldenGoal }: MatchDigest, { t, language }: Words): string {
@@ -19,28 +19,11 @@ export function ResultScore({ match, caption }: { match: MatchDigest; caption: s
             <AppText variant="caption" tone="muted" numberOfLines={1}>
                 {caption}
             </AppText>
-            {SIDES.map((side) => {
-                const hasLost = match.winner !== null && match.winner !== side;
-                const tone = hasLost ? 'muted' : 'text';
-                return (
-                    <View key={side} style={styles.team}>
-                        <TeamLabel
-                            team={match.teams[side]}
-                            variant={hasLost ? 'body' : 'bodyStrong'}
-                            tone={tone}
-                            numberOfLines={2}
-                        />
-                        <AppText variant="figure" tone={tone}>
-                            {formatGoals(match.score[side])}
-                        </AppText>
-                    </View>
-                );
-            })}
+            <TeamScoreRows teams={match.teams} score={match.score} winner={match.winner} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     result: { flex: 1 },
-    team: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.md },
 });

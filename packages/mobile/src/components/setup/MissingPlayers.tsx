@@ -1,5 +1,6 @@
 import { POSITIONS, SIDES, type Match } from '@campana/rules';
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useWords } from '../../state/settings';
 import { useAppTheme } from '../../styles/theme';
 import { AppText, Button, Card } from '../common';
@@ -13,6 +14,7 @@ interface MissingPlayersProps {
 export function MissingPlayers({ match, onComplete }: MissingPlayersProps): ReactNode {
     const { t } = useWords();
     const { colors } = useAppTheme();
+    useAnnouncement(t('refusals.lineupIncomplete'));
     const gaps = SIDES.flatMap((side) => {
         const { name, players } = match.teams[side];
         const positions = POSITIONS.filter((position) => !players.some((player) => player.position === position))

@@ -5,6 +5,8 @@ import {
     LIMITS,
     nameKey,
     setupOf,
+    SIDES,
+    type Command,
     type Match,
     type MatchSetup,
     type Player,
@@ -30,6 +32,13 @@ function copyTemplateLineup(template: Match | undefined, teamName: string): Play
     return copyPlayers(team?.players ?? []);
 }
 
+/** A typed start carries over only if the teams, the format and the chukker count are those of `template`. */
+function copyTypedStart(template: Match | undefined, setup: MatchSetup): Command[] {
+    if (!template?.isStartTyped || setup.format !== 'handicap' || setup.chukkerCount !== template.chukkerCount) return [];
+    const hasSameTeams = SIDES.every((side) => nameKey(setup.teams[side].name) === nameKey(template.teams[side].name));
+    return hasSameTeams ? [{ type: 'setHandicapStart', start: template.handicapStart }] : [];
+}
+
 export function NewMatchForm({ template }: NewMatchFormProps): ReactNode {
     const { t } = useWords();
     const { library, timekeeper, settings } = useCore();
@@ -39,9 +48,10 @@ export function NewMatchForm({ template }: NewMatchFormProps): ReactNode {
     const addMatch = async (setup: MatchSetup, selectedTeamKeys: readonly string[]): Promise<Match | null> => {
         const lastLineups = await loadLastLineups(library.store, setup, selectedTeamKeys);
         const lineups = bySide((side) => lastLineups[side] ?? copyTemplateLineup(template, setup.teams[side].name));
+        const commands: Command[] = [{ type: 'setLineups', lineups }, ...copyTypedStart(template, setup)];
         const context = timekeeper.context();
         const created = createMatch(setup, context);
-        const verdict = created.ok ? applyCommands(created.match, [{ type: 'setLineups', lineups }], context) : created;
+        const verdict = created.ok ? applyCommands(created.match, commands, context) : created;
         if (!verdict.ok) {
             setErrorKey(`refusals.${verdict.refusal.code}`);
             return null;

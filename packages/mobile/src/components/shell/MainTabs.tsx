@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     bar: { borderTopWidth: 1 },
     tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: size.column },
     tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 62 },
-    shortTab: { flexDirection: 'row', gap: space.xs, minHeight: size.target },
+    shortTab: { flexDirection: 'row', gap: space.sm, minHeight: size.target },
     indicator: { paddingHorizontal: space.lg, paddingVertical: 3, borderRadius: radius.lg, overflow: 'hidden' },
 });

@@ -7,6 +7,7 @@ import { useSignal } from '../../state/signal';
 import { board } from '../../styles/theme';
 import { ClockLifecycle } from '../clock/ClockLifecycle';
 import { CueFlash } from '../clock/CueFlash';
+import { BounceBlocker } from './BounceBlocker';
 import { DialogHost } from './DialogHost';
 import { Presentation } from './Presentation';
 
@@ -23,6 +24,7 @@ export function RunningApp({ core }: { core: Core }): ReactNode {
                         <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={RecoveryScreen} />
                         <ClockLifecycle />
                     </DialogHost>
+                    <BounceBlocker />
                     <CueFlash />
                 </GestureHandlerRootView>
             </Presentation>

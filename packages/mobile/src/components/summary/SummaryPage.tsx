@@ -1,6 +1,7 @@
 import { isStartMissing, type Match } from '@campana/rules';
 import { memo, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboard } from '../../hooks/useKeyboard';
 import { resultContent } from '../../record/resultContent';
 import { useWords } from '../../state/settings';
 import { size } from '../../styles/theme';
@@ -17,7 +18,6 @@ import { RecordCard } from './RecordCard';
 import { ShareButtons } from './ShareButtons';
 import { SummaryMenu } from './SummaryMenu';
 import { UndoGoldenGoal } from './UndoGoldenGoal';
-import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 
 /** Typing observations saves a new match at each key, and must not redraw the rest. */
 const isSameButForObservations = ({ match: before }: MatchProps, { match: after }: MatchProps): boolean =>
@@ -26,8 +26,7 @@ const isSameButForObservations = ({ match: before }: MatchProps, { match: after 
 export const SummaryPage = memo(function SummaryPage({ session, match }: MatchProps): ReactNode {
     const words = useWords();
     const { height } = useWindowDimensions();
-    // The keyboard leaves room for the observations alone.
-    const isTyping = useIsKeyboardOpen();
+    const keyboard = useKeyboard();
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const score = (
         <View style={styles.score}>
@@ -50,29 +49,29 @@ export const SummaryPage = memo(function SummaryPage({ session, match }: MatchPr
             wide
             title={words.t('common.screens.summary')}
             parent="/"
-            actions={isTyping ? <Button kind="text" label={words.t('common.done')} onPress={() => Keyboard.dismiss()} /> : links}
+            actions={
+                keyboard.isOpen ? <Button kind="text" label={words.t('common.done')} onPress={() => Keyboard.dismiss()} /> : links
+            }
             footer={<ShareButtons session={session} />}
         >
-            {!isTyping && <HeroBand>{score}</HeroBand>}
+            <HeroBand>{score}</HeroBand>
             <Columns
                 first={
-                    !isTyping && (
-                        <>
-                            <UndoGoldenGoal session={session} match={match} />
-                            {isStartMissing(match) && (
-                                <Card>
-                                    <HandicapStartRow session={session} match={match} />
-                                </Card>
-                            )}
-                            <ProgressionCard match={match} testID="progression" />
-                        </>
-                    )
+                    <>
+                        <UndoGoldenGoal session={session} match={match} />
+                        {isStartMissing(match) && (
+                            <Card>
+                                <HandicapStartRow session={session} match={match} />
+                            </Card>
+                        )}
+                        <ProgressionCard match={match} testID="progression" />
+                    </>
                 }
                 second={
                     <>
-                        {!isTyping && <AwardCard session={session} match={match} />}
+                        <AwardCard session={session} match={match} />
                         <ObservationsCard session={session} />
-                        {!isTyping && <RecordCard session={session} />}
+                        <RecordCard session={session} />
                     </>
                 }
             />

@@ -2,6 +2,7 @@ import { lastEntered, resultOf } from '@campana/rules';
 import type { ReactNode } from 'react';
 import { useWords } from '../../state/settings';
 import { useCommands } from '../../state/useCommands';
+import { useUndoRedo } from '../../state/useUndoRedo';
 import { Button, InlineError } from '../common';
 import type { MatchProps } from '../shell/withMatch';
 
@@ -9,19 +10,28 @@ import type { MatchProps } from '../shell/withMatch';
 export function UndoGoldenGoal({ session, match }: MatchProps): ReactNode {
     const { t } = useWords();
     const { run, failure } = useCommands(session);
+    const { undo } = useUndoRedo(session, match, run);
     if (resultOf(match).kind !== 'goldenGoal') return null;
 
-    const undo = (): void => {
+    const undoGoldenGoal = (): void => {
         // Judged by what has been accepted, or a double tap would take the goal before it as well.
         const latest = session.accepted.get();
         const goal = latest.plays.findLast(({ type }) => type === 'goal');
         if (!goal || resultOf(latest).kind !== 'goldenGoal') return;
-        void run(lastEntered(latest)?.entry === goal.entry ? { type: 'undo' } : { type: 'deletePlay', playId: goal.id });
+        const isLatestEntry = lastEntered(latest)?.entry === goal.entry;
+        void undo({ play: goal, command: isLatestEntry ? { type: 'undo' } : { type: 'deletePlay', playId: goal.id } });
     };
 
     return (
         <>
-            <Button kind="outlined" size="small" icon="undo" label={t('summary.undoGoldenGoal')} testID="undo" onPress={undo} />
+            <Button
+                kind="outlined"
+                size="small"
+                icon="undo"
+                label={t('summary.undoGoldenGoal')}
+                testID="undo"
+                onPress={undoGoldenGoal}
+            />
             <InlineError message={failure?.message} />
         </>
     );

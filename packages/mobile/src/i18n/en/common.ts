@@ -44,7 +44,7 @@ export const common = {
     },
     database: {
         title: 'Could not open your matches',
-        failed: 'Nothing has been deleted. The reason given was: %{reason}',
+        failed: 'Nothing has been deleted. Technical detail: %{reason}',
         newer: 'They were saved by a newer version of Campana, and have been left as they are. Update the app to open them.',
     },
     otherClock: {

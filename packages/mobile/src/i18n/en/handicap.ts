@@ -3,6 +3,7 @@ export const handicap = {
     startsWith: { one: '%{team} starts with %{goals} goal', other: '%{team} starts with %{goals} goals' },
     level: 'The teams start level',
     missing: 'Enter all eight handicaps, or tap to type it',
+    notSet: 'Not set, so the score leaves it out',
     missingNotice: 'This match is on handicap, but has no start yet.',
     set: 'Set start',
     explanation: 'The team with the lower handicap gets the difference × chukkers ÷ 6. Any fraction counts as half a goal.',

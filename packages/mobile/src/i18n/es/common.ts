@@ -13,7 +13,7 @@ export const common: typeof english = {
     retry: 'Reintentar',
     save: 'Guardar',
     undo: 'Deshacer',
-    saveFailed: 'No se pudo guardar y nada cambió. Intenta de nuevo.',
+    saveFailed: 'No se pudo guardar y nada cambió. Inténtalo de nuevo.',
     screens: {
         matches: 'Partidos',
         teams: 'Equipos',
@@ -43,7 +43,7 @@ export const common: typeof english = {
     },
     database: {
         title: 'No se pudieron abrir tus partidos',
-        failed: 'No se borró nada. El motivo indicado fue: %{reason}',
+        failed: 'No se borró nada. Detalle técnico: %{reason}',
         newer: 'Los guardó una versión más nueva de Campana y quedaron como estaban. Actualiza la app para abrirlos.',
     },
     otherClock: {

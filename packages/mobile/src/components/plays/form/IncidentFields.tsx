@@ -14,7 +14,7 @@ export function NoteFields({ type, answers, onAnswer }: FieldsProps): ReactNode 
             initialText={answers.text ?? ''}
             onChangeText={(text) => onAnswer({ text })}
             multiline
-            style={{ minHeight: 96 }}
+            style={{ minHeight: 96, maxHeight: 96 }}
         />
     );
 }
