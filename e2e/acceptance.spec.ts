@@ -48,7 +48,9 @@ test('at 3–3, a goal in the extra chukker ends the match 3–4 by golden goal'
     await app.goals('ABABAB');
     await app.run(90);
     await expect(app.button('End as draw')).toBeVisible();
-    await app.tap('Extra chukker (golden goal)', 'Start');
+    await app.tap('Extra chukker (golden goal)');
+    await app.run(1);
+    await app.tap('Start');
     await app.run(20);
     await app.goals('B');
     await expect(app.page).toHaveURL(/summary$/);

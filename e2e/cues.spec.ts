@@ -207,6 +207,7 @@ for (const viewport of [
         await app.tap('Pause');
         await app.expectPhase('Paused');
         expect(await getButtonBounds()).toEqual(expectedBounds);
+        await app.run(1);
         await app.tap('Start');
         await app.run(3);
         await app.expectPhase('Grace');
