@@ -5,7 +5,9 @@ import { expect, test } from './support/test';
 
 /** Taps the same point twice, 150 ms apart. `waitForEffect` lets the first tap change the screen in between. */
 async function doubleTap(app: App, control: Locator, waitForEffect: () => Promise<void>) {
-    await control.hover();
+    // Off centre, because the centre of a goal button lies between two tiles of the scorer sheet.
+    const { width, height } = (await control.boundingBox())!;
+    await control.hover({ position: { x: width * 0.3, y: height * 0.7 } });
     await app.page.mouse.down();
     await app.page.mouse.up();
     await app.page.removeLocatorHandler(app.page.getByTestId('bounce-blocker'));

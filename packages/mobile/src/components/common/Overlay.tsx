@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, useContext, useDeferredValue, useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { moveScreenReaderFocus } from '../../services/screenReader';
@@ -28,15 +28,22 @@ export function Coverable({ id, children }: PropsWithChildren<{ id?: string }>):
     );
 }
 
+/** With `isDeferred`, mounts `children` in a later, interruptible render. */
+function DeferrableMount({ isDeferred, children }: PropsWithChildren<{ isDeferred: boolean }>): ReactNode {
+    const isMounted = useDeferredValue(true, !isDeferred);
+    return isMounted && children;
+}
+
 interface OverlayProps extends PropsWithChildren {
     /** A tap outside. */
     onDismiss: () => void;
     /** Android's back button, where it should do something else. */
     onBack?: () => void;
+    isDeferred?: boolean;
 }
 
 /** A layer over the screens. It is no native modal, so the bell's flash still shows above it. */
-export function Overlay({ onDismiss, onBack = onDismiss, children }: OverlayProps): ReactNode {
+export function Overlay({ onDismiss, onBack = onDismiss, isDeferred = false, children }: OverlayProps): ReactNode {
     const { colors } = useAppTheme();
     const overlays = useContext(OverlaysContext);
     const id = useId();
@@ -50,16 +57,18 @@ export function Overlay({ onDismiss, onBack = onDismiss, children }: OverlayProp
 
     return (
         <GuardedPortal>
-            <Coverable id={id}>
-                <Pressable
-                    aria-hidden
-                    accessible={false}
-                    tabIndex={-1}
-                    onPress={onDismiss}
-                    style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-                />
-                {children}
-            </Coverable>
+            <DeferrableMount isDeferred={isDeferred}>
+                <Coverable id={id}>
+                    <Pressable
+                        aria-hidden
+                        accessible={false}
+                        tabIndex={-1}
+                        onPress={onDismiss}
+                        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+                    />
+                    {children}
+                </Coverable>
+            </DeferrableMount>
         </GuardedPortal>
     );
 }

@@ -20,13 +20,15 @@ interface SheetProps extends PropsWithChildren {
     footer?: ReactNode;
     /** Takes the whole height, so that choices stay where they are as more of a form appears. */
     isTall?: boolean;
+    /** Lets the screen underneath paint its own update first. */
+    isDeferred?: boolean;
 }
 
 /**
  * Open for as long as it is mounted, under the running clock and its controls.
  * It draws through a portal, one render late: a text field's state must live in a component among its children.
  */
-export function Sheet({ title, subtitle, onClose, onBack, footer, isTall, children }: SheetProps): ReactNode {
+export function Sheet({ title, subtitle, onClose, onBack, footer, isTall, isDeferred, children }: SheetProps): ReactNode {
     const { t } = useWords();
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
@@ -38,7 +40,7 @@ export function Sheet({ title, subtitle, onClose, onBack, footer, isTall, childr
         paddingBottom: keyboard.isOpen ? 0 : insets.bottom,
     };
     return (
-        <Overlay onDismiss={onClose} onBack={onBack}>
+        <Overlay onDismiss={onClose} onBack={onBack} isDeferred={isDeferred}>
             <KeyboardAvoidingView behavior="padding" style={styles.layer}>
                 <View style={{ minHeight: insets.top + space.sm }}>{!keyboard.needsCompactLayout && <ClockStrip />}</View>
                 <View

@@ -9,7 +9,8 @@ import { MainButton } from './MainButton';
 
 /** Undo, the goal buttons and Start/Pause. Their heights are fixed and they sit at the foot, so they never move. */
 export function ControlPad(props: LiveProps): ReactNode {
-    const { match, clock, controls, metrics } = props;
+    const { session, match, clock, controls, metrics } = props;
+    const isPro = match.mode === 'pro';
     const { gap } = metrics;
     const score = metrics.scoreSize === null ? scoreOf(match) : null;
     return (
@@ -29,8 +30,8 @@ export function ControlPad(props: LiveProps): ReactNode {
                 ))}
             </View>
             <View style={{ flexDirection: 'row', gap, height: metrics.mainHeight }}>
-                <MainButton {...props} />
-                {match.mode === 'pro' && <EventButton {...props} />}
+                <MainButton clock={clock} metrics={metrics} run={controls.run} isBesideEventButton={isPro} />
+                {isPro && <EventButton session={session} metrics={metrics} showSheet={controls.showSheet} />}
             </View>
         </View>
     );

@@ -1,19 +1,22 @@
 import { stampAt } from '@campana/rules';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCore } from '../../state/core';
 import { useWords } from '../../state/settings';
 import { Button } from '../common';
 import type { LiveProps } from './liveProps';
+import type { LiveControls } from './useLiveControls';
 
 const MIN_GOAL_WIDTH_FOR_LARGE_LABEL = 170;
 
-export function EventButton({ session, controls, metrics }: LiveProps): ReactNode {
+type EventButtonProps = Pick<LiveProps, 'session' | 'metrics'> & Pick<LiveControls, 'showSheet'>;
+
+export const EventButton = memo(function EventButton({ session, metrics, showSheet }: EventButtonProps): ReactNode {
     const { t } = useWords();
     const { timekeeper } = useCore();
     const openEventSheet = (): void => {
         const now = timekeeper.tick();
-        controls.showSheet({ kind: 'event', stamp: stampAt(session.accepted.get(), now) });
+        showSheet({ kind: 'event', stamp: stampAt(session.accepted.get(), now) });
     };
     return (
         <Button
@@ -25,7 +28,7 @@ export function EventButton({ session, controls, metrics }: LiveProps): ReactNod
             style={styles.button}
         />
     );
-}
+});
 
 const styles = StyleSheet.create({
     button: { flex: 2 },

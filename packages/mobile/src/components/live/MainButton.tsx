@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWords } from '../../state/settings';
 import { useBounceGuard } from '../../state/useBounceGuard';
 import { useBellGuard } from '../clock/useBellGuard';
 import { Button, type ButtonProps } from '../common';
 import type { LiveProps } from './liveProps';
+import type { LiveControls } from './useLiveControls';
 
 /** In order of precedence: the first that the match allows is the way forward. */
 const MOVES = [
@@ -26,7 +27,11 @@ function selectSize(label: string, width: number): NonNullable<ButtonProps['size
     return 2 * widthPerCharacter >= AVERAGE_CHARACTER_WIDTH.regular ? 'regular' : 'small';
 }
 
-export function MainButton({ match, clock, controls, metrics }: LiveProps): ReactNode {
+interface MainButtonProps extends Pick<LiveProps, 'clock' | 'metrics'>, Pick<LiveControls, 'run'> {
+    isBesideEventButton: boolean;
+}
+
+export const MainButton = memo(function MainButton({ clock, metrics, run, isBesideEventButton }: MainButtonProps): ReactNode {
     const { t } = useWords();
     const { chukker, offers } = clock;
     const isJustAfterBell = useBellGuard(chukker);
@@ -34,7 +39,7 @@ export function MainButton({ match, clock, controls, metrics }: LiveProps): Reac
     const move = MOVES.find(({ type }) => offers[type]);
     if (!move) return null;
     const label = t(move.label, { number: chukker.number + 1 });
-    const size = selectSize(label, 2 * metrics.goalWidth * (match.mode === 'pro' ? PRO_WIDTH_RATIO : 1));
+    const size = selectSize(label, 2 * metrics.goalWidth * (isBesideEventButton ? PRO_WIDTH_RATIO : 1));
     return (
         <Button
             testID="clock-toggle"
@@ -44,10 +49,10 @@ export function MainButton({ match, clock, controls, metrics }: LiveProps): Reac
             size={size}
             guarded={isGuarded || (chukker.phase === 'ended' && isJustAfterBell)}
             onPress={() => {
-                void controls.run({ type: move.type });
+                void run({ type: move.type });
                 startGuard();
             }}
             style={{ flex: 3 }}
         />
     );
-}
+});

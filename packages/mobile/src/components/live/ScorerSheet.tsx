@@ -33,6 +33,7 @@ export function ScorerSheet({ session, match, goal, onClose }: ScorerSheetProps)
     if (goal.side === null) return null;
     return (
         <Sheet
+            isDeferred
             title={t('live.scorer.title')}
             subtitle={stampLabel(goal)}
             onClose={onClose}
