@@ -3,6 +3,22 @@ import which from 'which';
 
 const USUAL_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
+/** Replaces Playwright's own list, so it repeats the entries that stop background traffic or affect page loads. */
+const DISABLED_FEATURES = [
+    'AimEnabled',
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+    'HttpsUpgrades',
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    'PaintHolding',
+    'PreconnectToSearch',
+    // The address bar's popups cost about a second of CPU time per browser context.
+    'WebUIOmniboxAimPopup',
+    'WebUIOmniboxPopup',
+];
+
 /** Launches the machine's own Chromium, with its background traffic turned off. */
 export function chromiumLaunchOptions(): LaunchOptions {
     const chosen = process.env.CHROMIUM_PATH;
@@ -16,6 +32,12 @@ export function chromiumLaunchOptions(): LaunchOptions {
     }
     return {
         executablePath,
-        args: ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--disable-quic'],
+        args: [
+            '--disable-background-networking',
+            '--disable-component-update',
+            '--disable-sync',
+            '--disable-quic',
+            `--disable-features=${DISABLED_FEATURES.join()}`,
+        ],
     };
 }
