@@ -8,6 +8,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
+const MAX_LARGE_TITLE_LENGTH = 18;
+
 export interface HeaderProps {
     title: string;
     /** Shows Back, which leads here when there is no history. A tab has none, and shows the bell instead. */
@@ -27,7 +29,12 @@ export function Header({ title, parent, children }: PropsWithChildren<HeaderProp
             ) : (
                 <IconButton icon="arrow-left" label={t('common.back')} onPress={() => goBack(parent)} />
             )}
-            <AppText role="heading" variant={width < 360 ? 'heading' : 'title'} numberOfLines={2} style={styles.title}>
+            <AppText
+                role="heading"
+                variant={width < 360 || title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+                numberOfLines={2}
+                style={styles.title}
+            >
                 {title}
             </AppText>
             {children}

@@ -8,6 +8,7 @@ import { space, useAppTheme } from '../../styles/theme';
 import { AppText, Card, OnBoard } from '../common';
 import { BAND_HEIGHT } from '../score/ProgressionBand';
 import { ProgressionTable } from '../score/ProgressionTable';
+import { WinnerLine } from './WinnerLine';
 
 const MIN_COUNTDOWN_HEIGHT = 28;
 const PROGRESSION_TEXT_HEIGHT = 42;
@@ -47,7 +48,7 @@ interface IntervalPanelProps {
     height: number;
 }
 
-/** Between chukkers: the progression so far and, if more play follows, the interval's countdown. */
+/** Between chukkers: the progression so far, then the interval's countdown or, after the last bell, the winner. */
 export function IntervalPanel({ match, clock, width, height }: IntervalPanelProps): ReactNode {
     const { zoom } = useAppTheme();
     const tableWidth = width - 2 * space.md - 2;
@@ -55,6 +56,7 @@ export function IntervalPanel({ match, clock, width, height }: IntervalPanelProp
     const tableHeight = BAND_HEIGHT * zoom + 2 * paddingVertical + 2;
     const hasTable = height >= tableHeight;
     const countdownHeight = height - (hasTable ? tableHeight : PROGRESSION_TEXT_HEIGHT);
+    const hasSecondRow = countdownHeight >= MIN_COUNTDOWN_HEIGHT;
     const isPlayToCome = clock.offers.startNextChukker || clock.offers.addExtraChukker;
     return (
         <View style={styles.panel}>
@@ -73,7 +75,8 @@ export function IntervalPanel({ match, clock, width, height }: IntervalPanelProp
                     </AppText>
                 </View>
             )}
-            {isPlayToCome && match.intervalSeconds > 0 && countdownHeight >= MIN_COUNTDOWN_HEIGHT && (
+            {hasSecondRow && !isPlayToCome && <WinnerLine match={match} />}
+            {hasSecondRow && isPlayToCome && match.intervalSeconds > 0 && (
                 <Countdown chukker={clock.chukker} intervalSeconds={match.intervalSeconds} width={width} height={countdownHeight} />
             )}
         </View>

@@ -17,14 +17,17 @@ const MOVES = [
 
 /** The share of the row that is left beside PRO Mode's Event button. */
 const PRO_WIDTH_RATIO = 0.6;
-const ICON_AND_PADDING_WIDTH = 58;
-const AVERAGE_CHARACTER_WIDTH = { large: 10, regular: 7.5 };
+const PADDING_WIDTH = 24;
+const ICON_WIDTH = 34;
+const AVERAGE_CHARACTER_WIDTH = { large: 10, regular: 8.5 };
 
-/** Large if `label` fits `width` in one line, regular if it fits in two. */
-function selectSize(label: string, width: number): NonNullable<ButtonProps['size']> {
-    const widthPerCharacter = (width - ICON_AND_PADDING_WIDTH) / label.length;
-    if (widthPerCharacter >= AVERAGE_CHARACTER_WIDTH.large) return 'large';
-    return 2 * widthPerCharacter >= AVERAGE_CHARACTER_WIDTH.regular ? 'regular' : 'small';
+/** Large if `label` fits `width` in one line, and regular if it fits in two. The icon is dropped first. */
+function fitLabel(label: string, width: number): { size: ButtonProps['size']; hasIcon: boolean } {
+    const textWidth = width - PADDING_WIDTH;
+    const spareWidth = textWidth - label.length * AVERAGE_CHARACTER_WIDTH.large;
+    if (spareWidth >= 0) return { size: 'large', hasIcon: spareWidth >= ICON_WIDTH };
+    const fitsTwoLines = label.length * AVERAGE_CHARACTER_WIDTH.regular <= 2 * textWidth;
+    return { size: fitsTwoLines ? 'regular' : 'small', hasIcon: false };
 }
 
 interface MainButtonProps extends Pick<LiveProps, 'clock' | 'metrics'>, Pick<LiveControls, 'run'> {
@@ -39,12 +42,12 @@ export const MainButton = memo(function MainButton({ clock, metrics, run, isBesi
     const move = MOVES.find(({ type }) => offers[type]);
     if (!move) return null;
     const label = t(move.label, { number: chukker.number + 1 });
-    const size = selectSize(label, 2 * metrics.goalWidth * (isBesideEventButton ? PRO_WIDTH_RATIO : 1));
+    const { size, hasIcon } = fitLabel(label, 2 * metrics.goalWidth * (isBesideEventButton ? PRO_WIDTH_RATIO : 1));
     return (
         <Button
             testID="clock-toggle"
             label={label}
-            icon={size === 'large' ? move.icon : undefined}
+            icon={hasIcon ? move.icon : undefined}
             kind={move.type === 'pause' ? 'primary' : 'accent'}
             size={size}
             guarded={isGuarded || (chukker.phase === 'ended' && isJustAfterBell)}
