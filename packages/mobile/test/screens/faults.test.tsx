@@ -8,11 +8,6 @@ import { NewerDatabaseError } from '../../src/db/store';
 import { playProMatch } from '../support/proMatch';
 import { button, renderApp, tap, wait } from '../support/renderApp';
 
-// Babel cannot make worklets from the CommonJS build that Jest resolves, so this uses the entry that a phone gets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-    jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable')
-);
-
 /** Seeds the match with its clock at the driver's reading. */
 const openMatch = ({ match, now }: Pick<MatchDriver, 'match' | 'now'>, page = 'live') =>
     renderApp(`/match/${match.id}/${page}`, { matches: [shiftDeviceTime(match, THROW_IN_AT - now)] });

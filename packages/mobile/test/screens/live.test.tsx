@@ -94,7 +94,11 @@ describe('a screen reader', () => {
 describe('the clock strip above a sheet outside its match', () => {
     const openMatchOptions = async (...clockButtons: string[]) => {
         await openLive();
-        await tap(...clockButtons, 'Back', /^Options for/);
+        for (const name of clockButtons) {
+            await tap(name);
+            await wait(1);
+        }
+        await tap('Back', /^Options for/);
     };
 
     test('is hidden if the clock is stopped', async () => {

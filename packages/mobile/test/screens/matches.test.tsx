@@ -7,11 +7,6 @@ import { fonts } from '../../src/styles/typography';
 import { MemoryStore } from '../support/memoryStore';
 import { button, renderApp, tap, wait } from '../support/renderApp';
 
-// Jest takes the CommonJS build, whose gestures Babel cannot make worklets of. This is the entry that a phone gets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-    jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable')
-);
-
 const play = (name: string, setup: Partial<MatchSetup> = {}) => new MatchDriver({ chukkerCount: 1, ...setup }, name);
 const finished = (name: string, goals: string) => play(name).playChukker(goals).do({ type: 'finishMatch' });
 const row = () => screen.getByTestId('match-row');

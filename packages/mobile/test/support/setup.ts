@@ -7,3 +7,8 @@ jest.mock('react-native-reanimated/mock', () => ({
     ...jest.requireActual('react-native-reanimated/mock'),
     useReducedMotion: jest.fn(() => false),
 }));
+
+// Jest takes the CommonJS build, whose gestures Babel cannot make worklets of. This is the entry that a phone gets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+    jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable')
+);
