@@ -5,7 +5,8 @@ import { expect, test } from './support/test';
 const hostedBy = (name: string, date = SETUP.date) =>
     new MatchDriver({ date, teams: { ...SETUP.teams, A: { ...SETUP.teams.A, name } } }, name).do({ type: 'beginMatch' }).match;
 
-const pastMatches = (length: number) => Array.from({ length }, (_, index) => hostedBy(`Club${index}`, `${2026 - index}-06-01`));
+const buildPastMatches = (length: number) =>
+    Array.from({ length }, (_, index) => hostedBy(`Club${index}`, `${2026 - index}-06-01`));
 
 const card = (app: App, team: string) => app.id('match-row').filter({ hasText: team });
 
@@ -51,7 +52,7 @@ test('matches stand newest first under their headings', async ({ app }) => {
 });
 
 test('a long list keeps its place, and shows the new score, after a visit to Live', async ({ app }) => {
-    await app.open('/', pastMatches(45));
+    await app.open('/', buildPastMatches(45));
     const oldest = card(app, 'Club44');
     await app.id('match-list').hover();
     await expect(async () => {
@@ -74,7 +75,7 @@ test('a long list keeps its place, and shows the new score, after a visit to Liv
 });
 
 test('a new match is in sight at the top of a full list', async ({ app }) => {
-    await app.open('/', pastMatches(10));
+    await app.open('/', buildPastMatches(10));
     await app.setUpMatch();
     await app.tap('Back');
     await expect(card(app, '7 Jan')).toBeInViewport({ ratio: 1 });
