@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingHorizontal: space.xs },
     shortBar: { minHeight: size.target },
     mark: { width: size.target, alignItems: 'center' },
-    title: { flex: 1, paddingVertical: space.xs },
+    title: { flex: 1, paddingVertical: 2 },
 });

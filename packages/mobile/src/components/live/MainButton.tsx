@@ -19,7 +19,7 @@ const MOVES = [
 const PRO_WIDTH_RATIO = 0.6;
 const PADDING_WIDTH = 24;
 const ICON_WIDTH = 34;
-const AVERAGE_CHARACTER_WIDTH = { large: 10, regular: 8.5 };
+const AVERAGE_CHARACTER_WIDTH = { large: 10, regular: 9.5 };
 
 /** Large if `label` fits `width` in one line, and regular if it fits in two. The icon is dropped first. */
 function fitLabel(label: string, width: number): { size: ButtonProps['size']; hasIcon: boolean } {
